@@ -1,0 +1,6 @@
+import type { Unsubscribe } from './types';
+
+export interface NetworkService {
+  /** Calls `listener` with the current state, then on every change. */
+  onConnectionChange(listener: (isOnline: boolean) => void): Unsubscribe;
+}
