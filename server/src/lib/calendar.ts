@@ -1,0 +1,16 @@
+import { Temporal } from 'temporal-polyfill';
+
+/** A date without a time or zone, as `YYYY-MM-DD`. */
+export type CalendarDate = string;
+
+export function toZonedDateTime(epochMs: number, timeZone: string): Temporal.ZonedDateTime {
+  return Temporal.Instant.fromEpochMilliseconds(epochMs).toZonedDateTimeISO(timeZone);
+}
+
+export function getCalendarDate(epochMs: number, timeZone: string): CalendarDate {
+  return toZonedDateTime(epochMs, timeZone).toPlainDate().toString();
+}
+
+export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return Temporal.PlainDate.from(date).add({ days: dayCount }).toString();
+}
