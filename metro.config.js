@@ -1,11 +1,13 @@
+const path = require('node:path');
+
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+// The server is a separate package: Metro neither watches nor resolves its files.
+const serverDirectory = path.join(__dirname, 'server', path.sep);
+const serverPattern = new RegExp(`^${serverDirectory.replace(/[^\w]/g, '\\$&')}`);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+const defaultConfig = getDefaultConfig(__dirname);
+
+module.exports = mergeConfig(defaultConfig, {
+  resolver: { blockList: [defaultConfig.resolver.blockList, serverPattern].flat() },
+});
