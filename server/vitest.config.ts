@@ -6,6 +6,7 @@ export default defineConfig({
     exclude: ['**/*.real-data.test.ts'],
     // A zone far from every feed's and program's exposes code that uses the process's zone.
     env: { TZ: 'Asia/Tokyo' },
+    globalSetup: 'test/globalSetup.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -1,0 +1,15 @@
+import { Hono } from 'hono';
+
+import { createApp } from '../src/app.ts';
+import type { AppDependencies } from '../src/dependencies.ts';
+import { buildAdminOnDemand } from './adminBuild.ts';
+
+/** The production app, behind the routes that exist only in development. */
+export function createDevApp(dependencies: AppDependencies): Hono {
+  const { config, lifecycle } = dependencies;
+  const app = createApp(dependencies);
+  const devApp = new Hono();
+  devApp.get('/admin/', buildAdminOnDemand(config.adminDirectory, lifecycle.shutdown.signal));
+  devApp.all('*', (context) => app.fetch(context.req.raw, context.env));
+  return devApp;
+}

@@ -1,0 +1,80 @@
+import { fileURLToPath } from 'node:url';
+
+import { Temporal } from 'temporal-polyfill';
+import { z } from 'zod';
+
+/** A fault in the environment that the operator must correct. */
+export class ConfigError extends Error {
+  override name = 'ConfigError';
+}
+
+function isTimeZone(name: string): boolean {
+  try {
+    Temporal.Now.zonedDateTimeISO(name);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+function isSecureOrigin(url: string): boolean {
+  const { protocol, hostname } = new URL(url);
+  return protocol === 'https:' || hostname === 'localhost';
+}
+
+const databaseUrlSchema = z.url({
+  protocol: /^postgres(ql)?$/,
+  error: 'must be a postgres:// URL',
+});
+
+const environmentSchema = z.object({
+  DATABASE_URL: databaseUrlSchema,
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: "must be the server's https:// address", abort: true })
+    .refine(isSecureOrigin, 'must use https, except on localhost')
+    .transform((url) => new URL(url).origin),
+  AUTH_SECRET: z.string('must be set').min(32, 'must have at least 32 characters'),
+  HOST: z.string().default('0.0.0.0'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  TIME_ZONE: z.string().refine(isTimeZone, 'must be an IANA zone').default('America/New_York'),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(30_000),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+export type Environment = Record<string, string | undefined>;
+
+function parseEnvironment<Schema extends z.ZodType>(schema: Schema, environment: Environment) {
+  const result = schema.safeParse(environment);
+  if (!result.success) {
+    const causes = result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`);
+    throw new ConfigError(`Invalid configuration: ${causes.join('; ')}.`);
+  }
+  return result.data;
+}
+
+export function readConfig(environment: Environment = process.env) {
+  const variables = parseEnvironment(environmentSchema, environment);
+  return {
+    databaseUrl: variables.DATABASE_URL,
+    publicUrl: variables.PUBLIC_URL,
+    /** Origins from which the admin tool may send requests. */
+    trustedOrigins: [variables.PUBLIC_URL],
+    authSecret: variables.AUTH_SECRET,
+    host: variables.HOST,
+    port: variables.PORT,
+    timeZone: variables.TIME_ZONE,
+    trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
+    requestsPerMinute: variables.REQUESTS_PER_MINUTE,
+    logLevel: variables.LOG_LEVEL,
+    /** The built admin tool. */
+    adminDirectory: fileURLToPath(new URL('../dist/admin', import.meta.url)),
+  };
+}
+
+export type Config = ReturnType<typeof readConfig>;
+
+/** For commands that use only the database. */
+export function readDatabaseUrl(environment: Environment = process.env): string {
+  return parseEnvironment(z.object({ DATABASE_URL: databaseUrlSchema }), environment).DATABASE_URL;
+}

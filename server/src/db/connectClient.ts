@@ -1,0 +1,22 @@
+import pg from 'pg';
+
+import { ConfigError } from '../config.ts';
+
+/** Opens one connection outside the pool. A failure says what to start or set. */
+export async function connectClient(databaseUrl: string): Promise<pg.Client> {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+  });
+  try {
+    await client.connect();
+    return client;
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new ConfigError(
+      `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${message || code}). Start PostgreSQL, or set DATABASE_URL to its address.`,
+      { cause: error },
+    );
+  }
+}
