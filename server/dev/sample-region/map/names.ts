@@ -39,7 +39,7 @@ const COMPOUND_ENDINGS = splitWords(
 
 const LANDFORMS = splitWords(`
   Bend Bluff Branch Chase Creek Crossing Farm Glen Grove Hill Hollow Knoll Landing Manor Mill Point
-  Pond Run Springs Valley`);
+  Pond Run Trace Valley`);
 
 export type NameGenerator = ReturnType<typeof createNameGenerator>;
 
