@@ -1,0 +1,93 @@
+import type { Readable } from 'node:stream';
+
+import Papa from 'papaparse';
+
+import { InputFileError } from '../lib/InputFileError.ts';
+import { MAX_LINE_LENGTH, TABLE_LIMITS, type TableLimits } from './limits.ts';
+import { type Column, Row } from './Row.ts';
+
+export interface Table<ColumnName extends string> {
+  name: string;
+  requiredColumns: readonly ColumnName[];
+  optionalColumns?: readonly ColumnName[];
+  limits?: TableLimits;
+}
+
+export type RowHandler<ColumnName extends string> = (
+  row: Row,
+  columns: Record<ColumnName, Column>,
+) => void;
+
+function matchColumns<ColumnName extends string>(header: Row, table: Table<ColumnName>) {
+  const names = header.fields.map((field) => field.trim().toLowerCase());
+  const missingNames = table.requiredColumns.filter((name) => !names.includes(name));
+  if (missingNames.length > 0) {
+    throw header.createError(`the header has no column named ${missingNames.join(' or ')}.`);
+  }
+  const entries = [...table.requiredColumns, ...(table.optionalColumns ?? [])].map((name) => [
+    name,
+    { name, index: names.indexOf(name) },
+  ]);
+  return Object.fromEntries(entries) as Record<ColumnName, Column>;
+}
+
+function isBlank(field: string): boolean {
+  return field.trim() === '';
+}
+
+/** Streams CSV text and calls `handleRow` for each row below the header that is not blank. */
+export function parseTable<ColumnName extends string>(
+  stream: Readable,
+  fileName: string,
+  table: Table<ColumnName>,
+  handleRow: RowHandler<ColumnName>,
+): Promise<void> {
+  const { maxLineCount } = table.limits ?? TABLE_LIMITS;
+  const row = new Row(fileName);
+  let columns: Record<ColumnName, Column> | undefined;
+  let receivedLength = 0;
+
+  function handleChunk({ data, errors, meta }: Papa.ParseResult<string[]>) {
+    // An error beyond the chunk's rows belongs to an incomplete row, which is parsed again.
+    const quoteErrorIndex = errors.find((error) => error.type === 'Quotes')?.row;
+    const firstLineNumber = row.lineNumber + 1;
+    if (row.lineNumber + data.length > maxLineCount) {
+      const limit = maxLineCount.toLocaleString('en-US');
+      throw new InputFileError(fileName, `the file has more than the limit of ${limit} lines.`);
+    }
+    for (const fields of data) {
+      row.fields = fields;
+      row.lineNumber += 1;
+      if (row.lineNumber - firstLineNumber === quoteErrorIndex) {
+        throw row.createError('a quotation mark is not closed, or is followed by more text.');
+      }
+      if (fields.every(isBlank)) {
+        continue;
+      }
+      if (columns) {
+        handleRow(row, columns);
+      } else {
+        columns = matchColumns(row, table);
+      }
+    }
+    if (receivedLength - meta.cursor > MAX_LINE_LENGTH) {
+      const limit = MAX_LINE_LENGTH.toLocaleString('en-US');
+      const cause = `the line is longer than ${limit} characters, or a quotation mark is not closed.`;
+      throw new InputFileError(fileName, cause, row.lineNumber + 1);
+    }
+  }
+
+  return new Promise((resolve, reject) => {
+    stream.setEncoding('utf8');
+    stream.on('data', (text: string) => (receivedLength += text.length));
+    Papa.parse<string[]>(stream, {
+      delimiter: ',',
+      // Trimming a field removes the CR of a CRLF, so a file may mix both line endings.
+      newline: '\n',
+      beforeFirstChunk: (text) => text.replace(/^\uFEFF/, ''),
+      chunk: handleChunk,
+      complete: () => resolve(),
+      error: reject,
+    });
+  });
+}
