@@ -8,9 +8,10 @@ import {
   integer,
   pgTable,
   text,
-  timestamp,
   uuid,
 } from 'drizzle-orm/pg-core';
+
+import { instantColumn, versionColumn } from '../db/columns.ts';
 
 /** A null `spaces`, `lighted`, `bikeRacks` or `bikeLockers` means that the value is unknown. */
 export const lots = pgTable(
@@ -28,8 +29,8 @@ export const lots = pgTable(
     bikeNotes: text(),
     notes: text(),
     active: boolean().notNull().default(true),
-    version: integer().notNull().default(1),
-    updatedAt: timestamp({ withTimezone: true }).notNull(),
+    version: versionColumn(),
+    updatedAt: instantColumn().notNull(),
   },
   (table) => [check('lots_spaces_check', sql`${table.spaces} >= 0`)],
 );
@@ -45,7 +46,7 @@ export const lotClosures = pgTable(
     startDate: date().notNull(),
     endDate: date().notNull(),
     reason: text().notNull(),
-    version: integer().notNull().default(1),
+    version: versionColumn(),
   },
   (table) => [
     index().on(table.lotId),

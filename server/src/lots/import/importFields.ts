@@ -1,0 +1,16 @@
+import { LOT_FIELD_LABELS } from '../lotFields.ts';
+
+/** What a column of a lot file can hold. A cross street is joined to the intersection column. */
+export const IMPORT_FIELD_LABELS = {
+  id: 'Lot ID',
+  ...LOT_FIELD_LABELS,
+  crossStreet: 'Cross street',
+};
+
+export type ImportField = keyof typeof IMPORT_FIELD_LABELS;
+
+export const IMPORT_FIELDS = Object.keys(IMPORT_FIELD_LABELS) as ImportField[];
+export const REQUIRED_FIELDS: ImportField[] = ['name', 'intersection', 'lat', 'lng'];
+export const YES_NO_FIELDS = ['lighted', 'bikeRacks', 'bikeLockers', 'active'] as const;
+
+export type YesNoField = (typeof YES_NO_FIELDS)[number];
