@@ -28,6 +28,9 @@ const basemapSchema = z
   })
   .openapi('Basemap');
 
+export type BasemapFeatures = z.infer<typeof basemapSchema>;
+export type BasemapFeature = BasemapFeatures['features'][number];
+
 const boundingBoxSchema = z
   .string()
   .regex(/^-?\d+(\.\d+)?(,-?\d+(\.\d+)?){3}$/, 'Expected "west,south,east,north"')

@@ -1,37 +1,34 @@
-import { around } from 'geokdbush';
-import KDBush from 'kdbush';
-
-import { estimateCost, getEstimateRadiusMeters } from './estimate.ts';
-import type { StreetRouter } from './router.ts';
+import type { StreetRouter, TravelProfile } from './router.ts';
+import { BarrierIndex } from './routing/BarrierIndex.ts';
+import { EstimateRouter } from './routing/EstimateRouter.ts';
+import { GraphSearch } from './routing/GraphSearch.ts';
+import { ProfileRouter } from './routing/ProfileRouter.ts';
+import { Snapper } from './routing/Snapper.ts';
+import { StreetGraph } from './routing/StreetGraph.ts';
 import type { StreetData } from './streetData.ts';
 
-export function createStreetRouter(_streets: StreetData | undefined): StreetRouter {
+/** Without `streets`, every cost is a straight-line estimate. */
+export function createStreetRouter(streets: StreetData | undefined): StreetRouter {
+  if (!streets) {
+    return new EstimateRouter();
+  }
+  const graph = new StreetGraph(streets);
+  const barriers = new BarrierIndex(streets);
+  const context = {
+    graph,
+    barriers,
+    snapper: new Snapper(streets, barriers),
+    search: new GraphSearch(graph),
+  };
+  const routers: Record<TravelProfile, ProfileRouter> = {
+    walk: new ProfileRouter(context, 'walk'),
+    wheelchair: new ProfileRouter(context, 'wheelchair'),
+    bike: new ProfileRouter(context, 'bike'),
+    drive: new ProfileRouter(context, 'drive'),
+  };
   return {
-    createTargetSet(profile, targets) {
-      const index = new KDBush(targets.length);
-      targets.forEach((target) => index.add(target.lng, target.lat));
-      index.finish();
-      return {
-        listReachable: (point, { maxDurationSeconds }) =>
-          around(
-            index,
-            point.lng,
-            point.lat,
-            Infinity,
-            getEstimateRadiusMeters(profile, maxDurationSeconds) / 1000,
-          )
-            .map((targetIndex) => ({
-              targetIndex,
-              ...estimateCost(profile, point, targets[targetIndex]),
-            }))
-            .filter((target) => target.durationSeconds <= maxDurationSeconds),
-      };
-    },
-    findPath(profile, from, to, maxDurationSeconds) {
-      const cost = estimateCost(profile, from, to);
-      return cost.durationSeconds <= maxDurationSeconds
-        ? { ...cost, coordinates: [from, to] }
-        : undefined;
-    },
+    createTargetSet: (profile, targets) => routers[profile].createTargetSet(targets),
+    findPath: (profile, from, to, maxDurationSeconds) =>
+      routers[profile].findPath(from, to, maxDurationSeconds),
   };
 }

@@ -1,9 +1,9 @@
-import { getDistanceMeters, type Coordinate } from '../lib/coordinate.ts';
-import type { TravelCost, TravelProfile } from './router.ts';
-import { BIKE_METERS_PER_SECOND, WALK_METERS_PER_SECOND } from './speeds.ts';
+import { getDistanceMeters, type Coordinate } from '../../lib/coordinate.ts';
+import type { TravelCost, TravelProfile } from '../router.ts';
+import { BIKE_METERS_PER_SECOND, WALK_METERS_PER_SECOND } from '../speeds.ts';
 
 /** The typical ratio of street distance to straight-line distance. */
-export const DETOUR_FACTOR = 1.3;
+const DETOUR_FACTOR = 1.3;
 
 const ESTIMATE_METERS_PER_SECOND: Record<TravelProfile, number> = {
   walk: WALK_METERS_PER_SECOND,

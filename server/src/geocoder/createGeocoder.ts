@@ -1,0 +1,5 @@
+import type { Geocoder, GeocoderSources } from './geocoder.ts';
+
+export function createGeocoder(_sources: GeocoderSources): Geocoder {
+  return { setLots: () => {}, search: () => [], reverse: () => undefined };
+}
