@@ -3,6 +3,8 @@ import { fileURLToPath } from 'node:url';
 import { Temporal } from 'temporal-polyfill';
 import { z } from 'zod';
 
+const AIRNOW_URL = 'https://files.airnowtech.org/airnow/today/reportingarea.dat';
+
 /** A fault in the environment that the operator must correct. */
 export class ConfigError extends Error {
   override name = 'ConfigError';
@@ -37,8 +39,12 @@ const environmentSchema = z.object({
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   TIME_ZONE: z.string().refine(isTimeZone, 'must be an IANA zone').default('America/New_York'),
+  AIR_FORECAST_URL: z.url({ protocol: /^https?$/, error: 'must be an http(s) URL' }).optional(),
+  AIR_REPORTING_AREA: z.string().trim().optional(),
+  AIR_STATE_CODE: z.string().trim().toUpperCase().optional(),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(30_000),
+  PLANNER_THREADS: z.coerce.number().int().min(1).max(64).default(1),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
@@ -53,6 +59,20 @@ function parseEnvironment<Schema extends z.ZodType>(schema: Schema, environment:
   return result.data;
 }
 
+/** Returns undefined if none of the three variables is set. */
+function readAirForecastConfig(variables: z.infer<typeof environmentSchema>) {
+  const { AIR_FORECAST_URL: url, AIR_REPORTING_AREA: name, AIR_STATE_CODE: stateCode } = variables;
+  if (!url && !name && !stateCode) {
+    return undefined;
+  }
+  if (!name || !stateCode) {
+    throw new ConfigError(
+      'Invalid configuration: fetching forecasts needs both AIR_REPORTING_AREA and AIR_STATE_CODE.',
+    );
+  }
+  return { url: url ?? AIRNOW_URL, area: { name, stateCode } };
+}
+
 export function readConfig(environment: Environment = process.env) {
   const variables = parseEnvironment(environmentSchema, environment);
   return {
@@ -64,8 +84,10 @@ export function readConfig(environment: Environment = process.env) {
     host: variables.HOST,
     port: variables.PORT,
     timeZone: variables.TIME_ZONE,
+    airForecast: readAirForecastConfig(variables),
     trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
     requestsPerMinute: variables.REQUESTS_PER_MINUTE,
+    plannerThreadCount: variables.PLANNER_THREADS,
     logLevel: variables.LOG_LEVEL,
     /** The built admin tool. */
     adminDirectory: fileURLToPath(new URL('../dist/admin', import.meta.url)),
@@ -73,6 +95,11 @@ export function readConfig(environment: Environment = process.env) {
 }
 
 export type Config = ReturnType<typeof readConfig>;
+
+/** npm runs a script in the package's directory, and records where the user ran npm. */
+export function readInvocationDirectory(environment: Environment = process.env): string {
+  return environment.INIT_CWD ?? process.cwd();
+}
 
 /** For commands that use only the database. */
 export function readDatabaseUrl(environment: Environment = process.env): string {

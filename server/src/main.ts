@@ -1,3 +1,4 @@
+import { createForecastSource } from './air/createForecastSource.ts';
 import { readConfig } from './config.ts';
 import { systemClock } from './lib/clock.ts';
 import { createLogger } from './logger.ts';
@@ -7,7 +8,8 @@ import { startServer } from './startServer.ts';
 await runProcess(async () => {
   const config = readConfig();
   const logger = createLogger(config.logLevel);
-  const server = await startServer({ config, logger, clock: systemClock });
+  const forecastSource = createForecastSource(config);
+  const server = await startServer({ config, logger, forecastSource, clock: systemClock });
   logger.info({ port: server.port }, 'Server started');
 
   await waitForStopSignal();

@@ -3,7 +3,7 @@ import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import { getRequestListener } from '@hono/node-server';
-import type { Hono } from 'hono';
+import type { Env, Hono } from 'hono';
 
 import { createApp } from './app.ts';
 import { ConfigError } from './config.ts';
@@ -14,6 +14,7 @@ import {
   type AppDependencies,
   type EntryDependencies,
 } from './dependencies.ts';
+import { startJobs } from './jobs/startJobs.ts';
 
 const DRAIN_TIMEOUT_MS = 20_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
@@ -24,7 +25,7 @@ const CONNECTION_BACKLOG = 8192;
 
 export interface ServerOptions extends EntryDependencies {
   /** Builds the app that answers requests. The default is `createApp`. */
-  buildApp?: (dependencies: AppDependencies) => Pick<Hono, 'fetch'>;
+  buildApp?: (dependencies: AppDependencies) => Hono<Env>;
   /** Runs once the server listens. /health answers 503 until it resolves. */
   initialize?: (dependencies: AppDependencies) => Promise<void>;
 }
@@ -65,6 +66,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   );
   await listen(server, entry.config.host, entry.config.port);
   await initialize?.(dependencies);
+  const jobs = startJobs(dependencies);
   dependencies.lifecycle.isStarted = true;
 
   return {
@@ -72,7 +74,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     port: (server.address() as AddressInfo).port,
     async stop() {
       dependencies.lifecycle.shutdown.abort();
-      await drainRequests(server);
+      await Promise.all([drainRequests(server), jobs.stop()]);
       await closeDependencies(dependencies);
     },
   };

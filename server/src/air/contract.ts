@@ -6,16 +6,7 @@ import {
   instantSchema,
   invalidRequestResponse,
 } from '../http/schemas.ts';
-
-export const AIR_CATEGORIES = [
-  'Good',
-  'Moderate',
-  'USG',
-  'Unhealthy',
-  'VeryUnhealthy',
-  'Hazardous',
-] as const;
-export const POLLUTANTS = ['Ozone', 'PM2.5', 'Other'] as const;
+import { AIR_CATEGORIES, POLLUTANTS } from './category.ts';
 
 export const airForecastSchema = z
   .object({

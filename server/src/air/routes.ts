@@ -1,9 +1,23 @@
 import type { AppDependencies } from '../dependencies.ts';
+import { createResponseCache } from '../http/responseCache.ts';
 import { createRouter } from '../http/router.ts';
 import { listAirForecastsRoute } from './contract.ts';
+import { listForecasts } from './queries.ts';
+import type { AirForecast } from './tables.ts';
 
-export function createAirRoutes(_dependencies: AppDependencies) {
-  const router = createRouter();
-  [listAirForecastsRoute].forEach((route) => router.openAPIRegistry.registerPath(route));
-  return router;
+export function toPublicForecast(forecast: AirForecast) {
+  const { issueDate, alertedCategory, version, ...fields } = forecast;
+  return { id: forecast.forecastDate, ...fields };
+}
+
+export function createAirRoutes(dependencies: AppDependencies) {
+  const cache = createResponseCache(dependencies, ['airChanged']);
+
+  return createRouter().openapi(listAirForecastsRoute, (context) => {
+    const { limit } = context.req.valid('query');
+    return cache.respond(context, String(limit), async () => {
+      const forecasts = await listForecasts(dependencies.database, limit);
+      return { value: forecasts.map(toPublicForecast) };
+    });
+  });
 }

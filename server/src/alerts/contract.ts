@@ -8,8 +8,8 @@ import {
   instantSchema,
   invalidRequestResponse,
 } from '../http/schemas.ts';
-
-export const ALERT_TYPES = ['air', 'news', 'vanpool'] as const;
+import { MAX_MESSAGE_COUNT } from './messages.ts';
+import { ALERT_TYPES } from './PushSender.ts';
 
 const deviceParamsSchema = z.object({ deviceId: z.uuid() });
 
@@ -69,7 +69,9 @@ export const acknowledgeAlertsRoute = createRoute({
   operationId: 'acknowledgeAlerts',
   request: {
     params: deviceParamsSchema,
-    body: describeJsonBody(z.object({ ids: z.array(createTextSchema(1, 100)).max(100) })),
+    body: describeJsonBody(
+      z.object({ ids: z.array(createTextSchema(1, 100)).max(MAX_MESSAGE_COUNT) }),
+    ),
   },
   responses: { 204: { description: 'Acknowledged.' }, ...deviceErrorResponses },
 });

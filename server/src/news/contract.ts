@@ -8,8 +8,7 @@ import {
   invalidRequestResponse,
   notFoundResponse,
 } from '../http/schemas.ts';
-
-export const NEWS_CATEGORIES = ['Program', 'Event', 'Website', 'General'] as const;
+import { NEWS_CATEGORIES } from './fields.ts';
 
 export const newsPostSchema = z
   .object({

@@ -1,11 +1,31 @@
 import type { AppDependencies } from '../dependencies.ts';
+import { createNotFoundError } from '../http/errors.ts';
+import { createResponseCache } from '../http/responseCache.ts';
 import { createRouter } from '../http/router.ts';
-import { listNewsPostsRoute, getNewsPostRoute } from './contract.ts';
+import { getNewsPostRoute, listNewsPostsRoute } from './contract.ts';
+import { findNextPublicationMs, findPublishedPost, listPublishedPosts } from './queries.ts';
 
-export function createNewsRoutes(_dependencies: AppDependencies) {
-  const router = createRouter();
-  [listNewsPostsRoute, getNewsPostRoute].forEach((route) =>
-    router.openAPIRegistry.registerPath(route),
-  );
-  return router;
+export function createNewsRoutes(dependencies: AppDependencies) {
+  const { clock, database } = dependencies;
+  const cache = createResponseCache(dependencies, ['newsChanged']);
+
+  return createRouter()
+    .openapi(listNewsPostsRoute, (context) => {
+      const query = context.req.valid('query');
+      return cache.respond(context, `page ${query.page} of size ${query.size}`, async () => {
+        const nowMs = clock.now();
+        return {
+          value: await listPublishedPosts(database, query, nowMs),
+          validUntilMs: await findNextPublicationMs(database, nowMs),
+        };
+      });
+    })
+    .openapi(getNewsPostRoute, (context) => {
+      const { id } = context.req.valid('param');
+      return cache.respond(context, `post ${id}`, async () => {
+        const post = await findPublishedPost(database, id, clock.now());
+        if (!post) throw createNotFoundError('news post', id);
+        return { value: post };
+      });
+    });
 }

@@ -1,0 +1,59 @@
+import { eq } from 'drizzle-orm';
+import { Temporal } from 'temporal-polyfill';
+
+import { createAlert, type AlertDraft } from '../alerts/outbox.ts';
+import type { Queryable } from '../db/database.ts';
+import { CATEGORY_NAMES, type Pollutant } from './category.ts';
+import { getLocalTime, isAlertDue } from './schedule.ts';
+import { airForecasts, type AirForecast } from './tables.ts';
+
+const POLLUTANT_SENTENCES: Record<Pollutant, string> = {
+  Ozone: 'The main pollutant is ozone.',
+  'PM2.5': 'The main pollutant is fine particles (PM2.5).',
+  Other: '',
+};
+
+/** Names the weekday, since a phone that was offline shows the alert after "tomorrow" is wrong. */
+export function draftForecastAlert(forecast: AirForecast, timeZone: string): AlertDraft {
+  const { aqi, category, alertedCategory } = forecast;
+  const date = Temporal.PlainDate.from(forecast.forecastDate);
+  const weekday = date.toLocaleString('en-US', { weekday: 'long' });
+  const isCorrection = alertedCategory !== null;
+  const sentences = [
+    forecast.actionDay && 'Air Quality Action Day.',
+    aqi !== null && `AQI ${aqi}.`,
+    POLLUTANT_SENTENCES[forecast.pollutant],
+    category === 'Good' ? 'A good day to be outside.' : 'Tap for health advice.',
+  ];
+  return {
+    type: 'air',
+    contentId: forecast.forecastDate,
+    title: isCorrection
+      ? `Correction: ${weekday}’s air is ${CATEGORY_NAMES[category]}`
+      : `${weekday}’s air: ${CATEGORY_NAMES[category]}`,
+    body: sentences.filter(Boolean).join(' '),
+    expiresAt: new Date(date.add({ days: 1 }).toZonedDateTime(timeZone).epochMilliseconds),
+  };
+}
+
+export async function recordAlertedCategory(transaction: Queryable, forecast: AirForecast) {
+  await transaction
+    .update(airForecasts)
+    .set({ alertedCategory: forecast.category })
+    .where(eq(airForecasts.forecastDate, forecast.forecastDate));
+}
+
+/** Creates the first alert about tomorrow's forecast, if its time has come. */
+export async function alertForecastIfDue(transaction: Queryable, nowMs: number, timeZone: string) {
+  const time = getLocalTime(nowMs, timeZone);
+  const [forecast] = await transaction
+    .select()
+    .from(airForecasts)
+    .where(eq(airForecasts.forecastDate, time.tomorrow))
+    .for('update');
+  if (!forecast || !isAlertDue(forecast, time)) return;
+
+  if (await createAlert(transaction, draftForecastAlert(forecast, timeZone), nowMs)) {
+    await recordAlertedCategory(transaction, forecast);
+  }
+}

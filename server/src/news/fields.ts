@@ -1,0 +1,9 @@
+// The admin tool imports this module too, so it must not import server code.
+
+export const NEWS_CATEGORIES = ['Program', 'Event', 'Website', 'General'] as const;
+export type NewsCategory = (typeof NEWS_CATEGORIES)[number];
+
+export const NEWS_STATUSES = ['draft', 'scheduled', 'published'] as const;
+export type NewsStatus = (typeof NEWS_STATUSES)[number];
+
+export const NEWS_MAX_LENGTHS = { title: 120, summary: 300, body: 10_000, link: 2000 };
