@@ -9,6 +9,8 @@ import {
   type EntryDependencies,
 } from '../src/dependencies.ts';
 import { createLogger } from '../src/logger.ts';
+import type { StaffRole } from '../src/staff/tables.ts';
+import { createStaffClient } from './createStaffClient.ts';
 import { createTestClient } from './createTestClient.ts';
 import { createTestClock } from './createTestClock.ts';
 import { createTestDatabase } from './createTestDatabase.ts';
@@ -37,10 +39,12 @@ export async function createTestApp(options: TestAppOptions = {}) {
   });
   dependencies.lifecycle.isStarted = true;
   onTestFinished(() => closeDependencies(dependencies));
+  await dependencies.region.refresh();
 
   const app = createApp(dependencies);
   const { database } = dependencies;
-  return { app, client: createTestClient(app), clock, database, databaseUrl, dependencies };
+  const signIn = (role: StaffRole = 'editor') => createStaffClient(app, dependencies, role);
+  return { app, client: createTestClient(app), signIn, clock, database, databaseUrl, dependencies };
 }
 
 export type TestApp = Awaited<ReturnType<typeof createTestApp>>;

@@ -16,10 +16,10 @@ const getHealthRoute = createRoute({
   },
 });
 
-export function createHealthRoutes({ database, lifecycle }: AppDependencies) {
+export function createHealthRoutes({ database, lifecycle, region }: AppDependencies) {
   return createRouter().openapi(getHealthRoute, async (context) => {
     await database.execute(sql`select 1`);
-    if (!lifecycle.isStarted) {
+    if (!lifecycle.isStarted || !region.isLoaded()) {
       throw new ApiError(503, 'starting', 'The server is loading its data.');
     }
     return context.json({ status: 'ok' as const }, 200);

@@ -1,12 +1,8 @@
-import type { createBasemap } from '../basemap/createBasemap.ts';
-import type { createGeocoder } from '../geocoder/createGeocoder.ts';
+import type { Geocoder } from '../geocoder/geocoder.ts';
 import type { CalendarDate } from '../lib/calendar.ts';
 import type { Coordinate } from '../lib/coordinate.ts';
-import type { createPlanner } from '../planner/createPlanner.ts';
-
-type Planner = ReturnType<typeof createPlanner>;
-type Geocoder = ReturnType<typeof createGeocoder>;
-type Basemap = ReturnType<typeof createBasemap>;
+import type { Planner } from '../planner/types.ts';
+import type { BoundingBox } from '../streets/streetData.ts';
 
 type Async<Method extends (...parameters: never[]) => unknown> = (
   ...parameters: Parameters<Method>
@@ -30,11 +26,13 @@ export interface Region {
   listLotDepartures: Async<Planner['listLotDepartures']>;
   searchPlaces: Async<Geocoder['search']>;
   reverseGeocode: Async<Geocoder['reverse']>;
-  getBasemap: Async<Basemap['getFeatures']>;
+  /** Returns GeoJSON text, which is too large to serialize on the main thread. */
+  getBasemapJson(bbox: BoundingBox, zoom: number): Promise<string>;
   getSummary(): RegionSummary;
   isLoaded(): boolean;
   /** Calls `listener` whenever this process starts to answer from other files or lots. */
   onChange(listener: () => void): void;
   /** Resolves once this process answers from the files and lots that are now in the database. */
   refresh(): Promise<void>;
+  close(): Promise<void>;
 }

@@ -1,0 +1,41 @@
+import { formatCount } from '../tabular/limits.ts';
+import type { CountName } from './files/regionFile.ts';
+import type { RegionImportResult } from './importRegionDirectory.ts';
+
+const COUNT_LABELS: Record<CountName, string> = {
+  routes: 'routes',
+  stops: 'stops',
+  trips: 'trips',
+  stopTimes: 'stop times',
+  streets: 'streets',
+  areas: 'parks and waters',
+  addresses: 'addresses',
+  intersections: 'intersections',
+  skippedRows: 'skipped rows',
+};
+
+function formatWarning(warning: string): string {
+  return `  Warning: ${warning}`;
+}
+
+export function formatImportSummary({ files, lots }: RegionImportResult): string {
+  const lines = files.flatMap(({ file: { fileName, report }, isChanged }) => {
+    const facts = report.counts.map(
+      ({ name, count }) => `${formatCount(count)} ${COUNT_LABELS[name]}`,
+    );
+    if (report.schedule) {
+      facts.push(
+        `service from ${report.schedule.firstServiceDate} to ${report.schedule.lastServiceDate}`,
+      );
+    }
+    const outcome = isChanged ? 'activated' : 'unchanged';
+    return [`${fileName}: ${outcome} (${facts.join(', ')})`, ...report.warnings.map(formatWarning)];
+  });
+  if (lots) {
+    lines.push(
+      `Lots: ${lots.addedCount} added, ${lots.changedCount} changed, ${lots.unchangedCount} unchanged`,
+      ...lots.warnings.map(formatWarning),
+    );
+  }
+  return lines.join('\n');
+}

@@ -1,0 +1,6 @@
+import { workerData } from 'piscina';
+
+import { buildTripIndex } from './buildTripIndex.ts';
+import { createTaskRunner } from './indexTask.ts';
+
+export default createTaskRunner(() => buildTripIndex(workerData));
