@@ -1,5 +1,6 @@
 import { secureHeaders } from 'hono/secure-headers';
 
+import { createAdminRoutes } from './admin/routes.ts';
 import { createAirRoutes } from './air/routes.ts';
 import { createAlertRoutes } from './alerts/routes.ts';
 import { createBasemapRoutes } from './basemap/routes.ts';
@@ -43,6 +44,7 @@ export function createApp(dependencies: AppDependencies) {
   app.route('/', createGeocoderRoutes(dependencies));
   app.route('/', createBasemapRoutes(dependencies));
   app.route('/', createTripRoutes(dependencies));
+  app.route('/', createAdminRoutes(dependencies));
 
   return app;
 }

@@ -1,4 +1,5 @@
 import { ConfigError } from './config.ts';
+import { ApiError } from './http/errors.ts';
 import { InputFileError } from './lib/InputFileError.ts';
 
 /** Runs an entry point. A fault that the operator can correct prints one line and exits with 1. */
@@ -6,7 +7,11 @@ export async function runProcess(main: () => Promise<void>): Promise<void> {
   try {
     await main();
   } catch (error) {
-    if (!(error instanceof ConfigError || error instanceof InputFileError)) {
+    if (!(
+      error instanceof ConfigError ||
+      error instanceof InputFileError ||
+      error instanceof ApiError
+    )) {
       throw error;
     }
     console.error(error.message);

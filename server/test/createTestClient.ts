@@ -1,4 +1,4 @@
-import type { Hono } from 'hono';
+import type { Env, Hono } from 'hono';
 
 interface ClientOptions {
   headers?: Record<string, string>;
@@ -6,7 +6,7 @@ interface ClientOptions {
 }
 
 /** Calls the app in-process. A body is sent as JSON, unless it is form data or bytes. */
-export function createTestClient(app: Pick<Hono, 'request'>, options: ClientOptions = {}) {
+export function createTestClient(app: Hono<Env>, options: ClientOptions = {}) {
   const bindings = { incoming: { socket: { remoteAddress: options.address ?? '127.0.0.1' } } };
 
   async function send(method: string, path: string, body?: unknown, headers = {}) {

@@ -24,7 +24,19 @@ export function openDatabase(databaseUrl: string): Database {
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
-  return drizzle({ client: pool, casing: 'snake_case' });
+
+  const database = drizzle({ client: pool, casing: 'snake_case' });
+  // Drizzle does not return a connection to the pool if `begin` fails, so each restart of
+  // PostgreSQL would shrink the pool for good.
+  database.transaction = async (run, options) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle({ client, casing: 'snake_case' }).transaction(run, options);
+    } finally {
+      client.release();
+    }
+  };
+  return database;
 }
 
 // Socket errors, and PostgreSQL's classes for connection failure, shutdown and exhausted resources.

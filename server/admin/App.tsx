@@ -1,0 +1,43 @@
+import { QueryClient } from '@tanstack/react-query';
+import { Admin, CustomRoutes, HttpError, Resource } from 'react-admin';
+import { Route } from 'react-router-dom';
+
+import { authProvider } from './api/authProvider.ts';
+import { dataProvider } from './api/dataProvider.ts';
+import { AdminLayout } from './shell/AdminLayout.tsx';
+import { i18nProvider } from './shell/i18nProvider.ts';
+import { SignInPage } from './shell/SignInPage.tsx';
+import { darkTheme, lightTheme } from './shell/theme.ts';
+import { auditResource } from './staff/auditResource.tsx';
+import { ChangePasswordPage } from './staff/ChangePasswordPage.tsx';
+import { staffResource } from './staff/staffResource.tsx';
+
+function shouldRetry(failureCount: number, error: Error): boolean {
+  const isTransient = error instanceof HttpError && (error.status === 0 || error.status >= 500);
+  return isTransient && failureCount < 2;
+}
+
+const queryClient = new QueryClient({ defaultOptions: { queries: { retry: shouldRetry } } });
+
+export function App() {
+  return (
+    <Admin
+      authProvider={authProvider}
+      dataProvider={dataProvider}
+      i18nProvider={i18nProvider}
+      queryClient={queryClient}
+      layout={AdminLayout}
+      loginPage={SignInPage}
+      lightTheme={lightTheme}
+      darkTheme={darkTheme}
+      requireAuth
+      disableTelemetry
+    >
+      <Resource {...staffResource} />
+      <Resource {...auditResource} />
+      <CustomRoutes>
+        <Route path="/password" element={<ChangePasswordPage />} />
+      </CustomRoutes>
+    </Admin>
+  );
+}

@@ -1,0 +1,56 @@
+import { HttpError, type AuthProvider } from 'react-admin';
+
+import { api, getData, sendRequest, type Schemas } from './client.ts';
+
+export type Session = Schemas['StaffSession'] & { clockOffsetMs: number };
+
+let sessionRequest: Promise<Session> | undefined;
+
+async function fetchSession(): Promise<Session> {
+  try {
+    const session = await getData(api.GET('/admin/api/session'));
+    return { ...session, clockOffsetMs: Date.parse(session.now) - Date.now() };
+  } catch (error) {
+    sessionRequest = undefined;
+    throw error;
+  }
+}
+
+export function getSession(): Promise<Session> {
+  return (sessionRequest ??= fetchSession());
+}
+
+export async function postToAuth(path: string, body: object): Promise<void> {
+  await sendRequest(`/admin/auth/${path}`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify(body),
+  });
+}
+
+export const authProvider: AuthProvider = {
+  async login({ email, password }: { email: string; password: string }) {
+    await postToAuth('sign-in/email', { email: email.trim(), password });
+    sessionRequest = undefined;
+  },
+  async logout() {
+    sessionRequest = undefined;
+    await postToAuth('sign-out', {});
+  },
+  async checkAuth() {
+    // `message: false` opens the sign-in page without a notification.
+    await getSession().catch(() => Promise.reject({ message: false }));
+  },
+  async checkError(error) {
+    if (error instanceof HttpError && error.status === 401 && error.body.code === 'signedOut') {
+      throw error;
+    }
+  },
+  async getIdentity() {
+    const { id, name } = await getSession();
+    return { id, fullName: name };
+  },
+  async canAccess({ resource }) {
+    return resource !== 'staff' || (await getSession()).role === 'administrator';
+  },
+};

@@ -1,0 +1,25 @@
+import { useMutation } from '@tanstack/react-query';
+import { useLogoutIfAccessDenied, useNotify, useRefresh } from 'react-admin';
+
+/** Runs a change on the server, reports its result, and reloads the page's data. */
+export function useAction<Input = void>(
+  run: (input: Input) => Promise<unknown>,
+  successMessage: string,
+) {
+  const notify = useNotify();
+  const refresh = useRefresh();
+  const signOutIfExpired = useLogoutIfAccessDenied();
+
+  return useMutation({
+    mutationFn: run,
+    onSuccess: () => {
+      notify(successMessage, { type: 'info' });
+      refresh();
+    },
+    onError: async (error) => {
+      if (!(await signOutIfExpired(error))) {
+        notify(error.message, { type: 'error' });
+      }
+    },
+  });
+}

@@ -1,0 +1,16 @@
+import { defaultI18nProvider, type I18nProvider } from 'react-admin';
+
+/** Replaces react-admin's wording where it is technical. */
+const MESSAGES: Record<string, string> = {
+  'ra.auth.logout': 'Sign out',
+  'ra.notification.created': 'Saved',
+  'ra.notification.updated': 'Saved',
+  'ra.notification.deleted': 'Deleted',
+  'ra.notification.item_doesnt_exist': 'This record no longer exists.',
+  'ra.message.invalid_form': 'Correct the marked fields, then save again.',
+};
+
+export const i18nProvider: I18nProvider = {
+  ...defaultI18nProvider,
+  translate: (key, options) => MESSAGES[key] ?? defaultI18nProvider.translate(key, options),
+};

@@ -1,0 +1,127 @@
+import { alpha, createTheme, type Theme } from '@mui/material';
+
+const TOKENS = {
+  light: {
+    primary: '#152D5E',
+    onPrimary: '#FFFFFF',
+    accent: '#2563EB',
+    accentTint: '#EFF6FF',
+    background: '#F8FAFC',
+    card: '#FFFFFF',
+    fill: '#F1F5F9',
+    text: '#111827',
+    mutedText: '#5B6472',
+    border: '#E5E7EB',
+    success: '#15803D',
+    warning: '#92400E',
+    error: '#C81E1E',
+  },
+  dark: {
+    primary: '#60A5FA',
+    onPrimary: '#0B1320',
+    accent: '#60A5FA',
+    accentTint: '#172A4D',
+    background: '#0B1320',
+    card: '#1A2438',
+    fill: '#243149',
+    text: '#FFFFFF',
+    mutedText: '#94A3B8',
+    border: '#2E3B52',
+    success: '#34D399',
+    warning: '#FBBF24',
+    error: '#F87171',
+  },
+};
+
+const INPUT_DEFAULTS = {
+  defaultProps: { variant: 'outlined', margin: 'dense', size: 'small', fullWidth: true },
+} as const;
+
+function createAdminTheme(mode: 'light' | 'dark'): Theme {
+  const tokens = TOKENS[mode];
+  const border = `1px solid ${tokens.border}`;
+  return createTheme({
+    palette: {
+      mode,
+      primary: { main: tokens.primary, contrastText: tokens.onPrimary },
+      secondary: { main: tokens.accent, contrastText: tokens.onPrimary },
+      info: { main: tokens.accent },
+      success: { main: tokens.success },
+      warning: { main: tokens.warning },
+      error: { main: tokens.error },
+      background: { default: tokens.background, paper: tokens.card },
+      text: { primary: tokens.text, secondary: tokens.mutedText },
+      action: { hover: alpha(tokens.accent, 0.06), selected: tokens.accentTint },
+      divider: tokens.border,
+    },
+    shape: { borderRadius: 12 },
+    sidebar: { width: 232, closedWidth: 64 },
+    typography: {
+      fontFamily: 'Figtree, system-ui, sans-serif',
+      h1: { fontSize: 28, fontWeight: 800, lineHeight: 1.25 },
+      h2: { fontSize: 18, fontWeight: 700, lineHeight: 1.35 },
+      h3: { fontSize: 16, fontWeight: 700, lineHeight: 1.35 },
+      h6: { fontSize: 18, fontWeight: 700 },
+      body1: { fontSize: 15 },
+      button: { textTransform: 'none', fontWeight: 700 },
+    },
+    components: {
+      MuiTextField: INPUT_DEFAULTS,
+      MuiFormControl: INPUT_DEFAULTS,
+      MuiAutocomplete: { defaultProps: { fullWidth: true } },
+      MuiPaper: { styleOverrides: { root: { backgroundImage: 'none' } } },
+      MuiCard: {
+        defaultProps: { elevation: 0 },
+        styleOverrides: { root: { border, borderRadius: 16 } },
+      },
+      MuiButton: {
+        defaultProps: { disableElevation: true },
+        styleOverrides: { root: { minHeight: 40, paddingInline: 16, fontSize: 14 } },
+      },
+      MuiChip: { styleOverrides: { root: { fontWeight: 600 } } },
+      MuiOutlinedInput: { styleOverrides: { root: { backgroundColor: tokens.card } } },
+      MuiTableCell: {
+        styleOverrides: {
+          root: { borderBottom: border },
+          sizeSmall: { padding: '12px 16px' },
+          head: { color: tokens.mutedText, fontSize: 13, fontWeight: 700, whiteSpace: 'nowrap' },
+        },
+      },
+      MuiTableRow: { styleOverrides: { root: { '&:last-child td': { border: 0 } } } },
+      MuiAppBar: {
+        styleOverrides: {
+          root: {
+            background: tokens.card,
+            color: tokens.text,
+            borderBottom: border,
+            boxShadow: 'none',
+          },
+        },
+      },
+      RaLayout: {
+        styleOverrides: {
+          root: {
+            minWidth: 0,
+            '& .RaLayout-content': { minWidth: 0, padding: '28px 28px 48px', background: 'none' },
+          },
+        },
+      },
+      RaMenuItemLink: {
+        styleOverrides: {
+          root: {
+            margin: '2px 8px',
+            padding: '9px 12px',
+            borderRadius: 12,
+            fontWeight: 600,
+            '& .RaMenuItemLink-icon': { color: 'inherit', minWidth: 36 },
+            '&.RaMenuItemLink-active': { background: tokens.accentTint, color: tokens.accent },
+          },
+        },
+      },
+      RaToolbar: { styleOverrides: { root: { background: tokens.card, borderTop: border } } },
+    },
+  });
+}
+
+export const lightTheme = createAdminTheme('light');
+export const darkTheme = createAdminTheme('dark');

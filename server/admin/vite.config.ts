@@ -1,0 +1,12 @@
+import { defineConfig } from 'vite';
+
+export default defineConfig({
+  base: '/admin/',
+  build: {
+    outDir: '../dist/admin',
+    emptyOutDir: true,
+    // The content security policy allows fonts from files only.
+    assetsInlineLimit: 0,
+    chunkSizeWarningLimit: 2000,
+  },
+});

@@ -1,0 +1,45 @@
+import type { MiddlewareHandler } from 'hono';
+import { csrf } from 'hono/csrf';
+
+import type { AppDependencies } from '../dependencies.ts';
+import { limitBodySize } from '../http/limits.ts';
+import { createRouter } from '../http/router.ts';
+import { createStaffAdminRoutes } from '../staff/adminRoutes.ts';
+import { createAuditAdminRoutes } from '../staff/auditRoutes.ts';
+import { createAuth } from '../staff/auth.ts';
+import { createAuthRoutes, requireStaff } from '../staff/authRoutes.ts';
+import { createAdminRouter } from './router.ts';
+import { createStaticRoutes } from './staticFiles.ts';
+
+const limitJsonSize = limitBodySize(1_000_000);
+
+/** A route that takes a file sets its own limit. */
+const limitJsonBody: MiddlewareHandler = (context, next) =>
+  /json/i.test(context.req.header('Content-Type') ?? '') ? limitJsonSize(context, next) : next();
+
+const disableCaching: MiddlewareHandler = async (context, next) => {
+  await next();
+  context.header('Cache-Control', 'no-store');
+};
+
+/** Everything under /admin: the tool's files, sign-in, and the API for signed-in staff. */
+export function createAdminRoutes(dependencies: AppDependencies) {
+  const { config } = dependencies;
+  const auth = createAuth(dependencies);
+
+  const api = createAdminRouter();
+  api.use(
+    requireStaff(auth),
+    csrf({ origin: config.trustedOrigins }),
+    limitJsonBody,
+    disableCaching,
+  );
+  api.route('/', createStaffAdminRoutes(dependencies));
+  api.route('/', createAuditAdminRoutes(dependencies));
+
+  const router = createRouter();
+  router.route('/admin/api', api);
+  router.route('/admin/auth', createAuthRoutes(auth, dependencies));
+  router.route('/', createStaticRoutes(config.adminDirectory));
+  return router;
+}
