@@ -2,7 +2,9 @@ import { z } from 'zod';
 
 import type { Coordinate } from '../lib/coordinate.ts';
 
-const positionSchema = z.tuple([z.number(), z.number()], z.unknown());
+/** Files converted from CSV often have their numbers in quotes. */
+const degreesSchema = z.union([z.number(), z.string().min(1).pipe(z.coerce.number())]);
+const positionSchema = z.tuple([degreesSchema, degreesSchema], z.unknown());
 const ringSchema = z.array(positionSchema).min(1);
 const polygonSchema = z.array(ringSchema).min(1);
 

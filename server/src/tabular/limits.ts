@@ -1,4 +1,4 @@
-export const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1_000_000;
 
 export function formatMegabytes(byteCount: number): string {
   return `${formatCount(byteCount / MEGABYTE)} MB`;

@@ -80,11 +80,11 @@ async function openTable(
   }
 }
 
-/** Returns the text without a byte order mark and with `\n` line ends. */
+/** Returns the text in Unicode form NFC, without a byte order mark and with `\n` line ends. */
 function decodeText(bytes: Buffer, fileName: string): string {
   if (!isUtf8(bytes) || bytes.includes(0)) {
     const cause = 'the file is not UTF-8 text. Save it as UTF-8 (in Excel, "CSV UTF-8").';
     throw new InputFileError(fileName, cause);
   }
-  return new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
+  return new TextDecoder().decode(bytes).normalize().replace(/\r\n?/g, '\n');
 }
