@@ -1,0 +1,29 @@
+import { Dimensions } from 'react-native';
+
+import type { PreviewSettings } from './settings';
+
+const phones = {
+  390: { width: 390, height: 844, topInset: 47, bottomInset: 34 },
+  320: { width: 320, height: 640, topInset: 24, bottomInset: 16 },
+};
+
+/** Makes React Native and the style sheet use the simulated phone's size instead of the page's. */
+export function applyPhoneMetrics(settings: PreviewSettings) {
+  const { width, height, topInset, bottomInset } = phones[settings.width];
+  const fontScale = Number(settings.textScale) / 100;
+
+  const { style } = document.documentElement;
+  style.setProperty('--phone-width', `${width}px`);
+  style.setProperty('--phone-height', `${height}px`);
+  style.setProperty('--top-inset', `${topInset}px`);
+  style.setProperty('--bottom-inset', `${bottomInset}px`);
+  style.setProperty('--font-scale', `${fontScale}`);
+
+  // react-native-web reports the browser window and does not allow Dimensions.set.
+  const size = { width, height, fontScale, scale: window.devicePixelRatio };
+  Object.assign(Dimensions, {
+    get: () => size,
+    addEventListener: () => ({ remove() {} }),
+    removeEventListener() {},
+  });
+}

@@ -1,0 +1,156 @@
+import BottomSheet, { useBottomSheet } from '@gorhom/bottom-sheet';
+import {
+  createContext,
+  type ReactNode,
+  type Ref,
+  useContext,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sizes, spacing } from '../../theme';
+import { SheetHandle } from '../sheet/SheetHandle';
+import { commonSheetProps } from '../sheet/sheetProps';
+import { ThemedMap, type ThemedMapProps } from './ThemedMap';
+
+const SHEET_POSITIONS = ['collapsed', 'half', 'expanded'] as const;
+const COLLAPSED_SHEET_HEIGHT = 112;
+const MIN_SNAP_DISTANCE = 24;
+
+export type SheetPosition = (typeof SHEET_POSITIONS)[number];
+
+export interface MapSheetHandle {
+  snapTo(position: SheetPosition): void;
+}
+
+interface MapSheetLayoutProps {
+  ref?: Ref<MapSheetHandle>;
+  map: Omit<ThemedMapProps, 'padding' | 'cameraResetKey'>;
+  /** Floats at the top, inside the gutter. The camera keeps its content below it. */
+  topOverlay?: ReactNode;
+  /** One floating `IconButton` that follows the sheet's top right corner. */
+  mapButton?: ReactNode;
+  /** The share of the layout's height that the sheet covers in the `half` position. */
+  halfHeightRatio?: number;
+  collapsedHeight?: number;
+  initialPosition?: SheetPosition;
+  /** The sheet's content. Scroll it with `SheetList` or `BottomSheetScrollView`. */
+  children: ReactNode;
+}
+
+const SheetPositionContext = createContext<SheetPosition>('half');
+
+function PositionHandle() {
+  const { t } = useTranslation();
+  const { snapToIndex } = useBottomSheet();
+  const position = useContext(SheetPositionContext);
+  const nextIndex = (SHEET_POSITIONS.indexOf(position) + 1) % SHEET_POSITIONS.length;
+  return (
+    <SheetHandle
+      accessibilityLabel={t(
+        position === 'expanded' ? 'common.collapseSheet' : 'common.expandSheet',
+      )}
+      onPress={() => snapToIndex(nextIndex)}
+    />
+  );
+}
+
+/** A full-size map under a sheet with three snap points. The camera fits the uncovered area. */
+export function MapSheetLayout({
+  ref,
+  map,
+  topOverlay,
+  mapButton,
+  halfHeightRatio = 0.47,
+  collapsedHeight = COLLAPSED_SHEET_HEIGHT,
+  initialPosition = 'half',
+  children,
+}: MapSheetLayoutProps) {
+  const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
+  const sheetRef = useRef<BottomSheet>(null);
+  const sheetTop = useSharedValue(windowHeight);
+  const [height, setHeight] = useState(windowHeight);
+  const [overlayHeight, setOverlayHeight] = useState(0);
+  const [position, setPosition] = useState(initialPosition);
+
+  const expandedHeight = height - insets.top;
+  const halfHeight = Math.max(
+    Math.round(height * halfHeightRatio),
+    collapsedHeight + MIN_SNAP_DISTANCE,
+  );
+  const snapPoints = useMemo(
+    () => [collapsedHeight, halfHeight, expandedHeight],
+    [collapsedHeight, halfHeight, expandedHeight],
+  );
+
+  const overlayTop = insets.top + spacing.sm;
+  const paddingTop = overlayTop + overlayHeight;
+  // The expanded sheet hides the map, which keeps the camera of the half position meanwhile.
+  const paddingBottom = position === 'collapsed' ? collapsedHeight : halfHeight;
+  const padding = useMemo(
+    () => ({ top: paddingTop, right: 0, bottom: paddingBottom, left: 0 }),
+    [paddingTop, paddingBottom],
+  );
+
+  const mapButtonStyle = useAnimatedStyle(() => {
+    const translateY = sheetTop.get() - sizes.touchTarget - spacing.lg;
+    return { opacity: translateY < paddingTop ? 0 : 1, transform: [{ translateY }] };
+  });
+
+  useImperativeHandle(ref, () => ({
+    snapTo: (target) => sheetRef.current?.snapToIndex(SHEET_POSITIONS.indexOf(target)),
+  }));
+
+  return (
+    <View
+      style={styles.layout}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height || height)}
+    >
+      <View style={StyleSheet.absoluteFill}>
+        <ThemedMap {...map} padding={padding} cameraResetKey={`${paddingTop},${halfHeight}`} />
+      </View>
+      {mapButton && (
+        <Animated.View style={[styles.mapButton, mapButtonStyle]}>{mapButton}</Animated.View>
+      )}
+      <View
+        style={[styles.topOverlay, { top: overlayTop }]}
+        onLayout={(event) => setOverlayHeight(event.nativeEvent.layout.height)}
+      >
+        {topOverlay}
+      </View>
+      <SheetPositionContext value={position}>
+        <BottomSheet
+          {...commonSheetProps}
+          ref={sheetRef}
+          index={SHEET_POSITIONS.indexOf(initialPosition)}
+          snapPoints={snapPoints}
+          animateOnMount={false}
+          animatedPosition={sheetTop}
+          enableDynamicSizing={false}
+          handleComponent={PositionHandle}
+          onChange={(index) => setPosition(SHEET_POSITIONS[index] ?? initialPosition)}
+        >
+          {children}
+        </BottomSheet>
+      </SheetPositionContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layout: { flex: 1, overflow: 'hidden' },
+  topOverlay: {
+    position: 'absolute',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    pointerEvents: 'box-none',
+  },
+  mapButton: { position: 'absolute', top: 0, right: spacing.gutter },
+});

@@ -1,0 +1,1 @@
+export const air = { title: 'Air quality' } as const;

@@ -1,0 +1,47 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  retry: 'Retry',
+  refresh: 'Refresh',
+  openSettings: 'Open Settings',
+  expandSheet: 'Expand panel',
+  collapseSheet: 'Collapse panel',
+  myLocation: 'My location',
+  linkFailed: 'No app on this phone can open that.',
+  tabs: { Lots: 'Lots', Trip: 'Trip', Air: 'Air', News: 'News', More: 'More' },
+  lastUpdated: {
+    offline: "You're offline. Last updated {{time}}",
+    server: "Couldn't refresh. Last updated {{time}}",
+  },
+  failure: {
+    offline: { title: "You're offline", message: 'Check your connection and try again.' },
+    server: {
+      title: "We couldn't load this",
+      message: "Lotline isn't responding right now. Please try again in a moment.",
+    },
+  },
+  recovery: {
+    title: 'Something went wrong',
+    message: 'Your settings and saved places are safe.',
+    action: 'Restart Lotline',
+  },
+  time: {
+    today: 'Today',
+    tomorrow: 'Tomorrow',
+    yesterday: 'Yesterday',
+    tomorrowAt: 'tomorrow at {{time}}',
+    yesterdayAt: 'yesterday at {{time}}',
+    dateAt: '{{date}} at {{time}}',
+  },
+  units: {
+    miles: '{{miles}} mi',
+    spokenMiles: '{{miles}} miles',
+    minutes: '{{count}} min',
+    hours: '{{count}} hr',
+    spokenMinutes_one: '{{count}} minute',
+    spokenMinutes_other: '{{count}} minutes',
+    spokenHours_one: '{{count}} hour',
+    spokenHours_other: '{{count}} hours',
+  },
+} as const;

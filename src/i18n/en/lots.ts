@@ -1,0 +1,1 @@
+export const lots = { title: 'Park and Ride lots' } as const;

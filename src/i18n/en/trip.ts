@@ -1,0 +1,1 @@
+export const trip = { title: 'Trip' } as const;

@@ -1,0 +1,45 @@
+import { combineReducers, type Reducer } from '@reduxjs/toolkit';
+
+import { api } from '../api/generated';
+import type { KeyValueStorage } from '../services/device';
+import type { CacheState } from './cache/createResource';
+import {
+  airResource,
+  lotsResource,
+  newsResource,
+  programResource,
+  vanpoolsResource,
+} from './cache/resources';
+import { devicePersistence, deviceSlice } from './device';
+import { lifecycleSlice } from './lifecycle';
+import { locationSlice } from './location';
+import { type PersistenceOptions, persistSlice } from './persistence';
+import { savedPlacesPersistence, savedPlacesSlice } from './places';
+import { settingsPersistence, settingsSlice } from './settings';
+
+export function createRootReducer(storage: KeyValueStorage) {
+  function persist<State>(slice: { reducer: Reducer<State> }, options: PersistenceOptions<State>) {
+    return persistSlice(slice.reducer, options, storage);
+  }
+
+  // Annotated because the resources' thunks refer to the root state's type.
+  const cache: Reducer<CacheState> = combineReducers({
+    program: persist(programResource, programResource.persistence),
+    lots: persist(lotsResource, lotsResource.persistence),
+    air: persist(airResource, airResource.persistence),
+    news: persist(newsResource, newsResource.persistence),
+    vanpools: persist(vanpoolsResource, vanpoolsResource.persistence),
+  });
+
+  return combineReducers({
+    [api.reducerPath]: api.reducer,
+    cache,
+    device: persist(deviceSlice, devicePersistence),
+    lifecycle: lifecycleSlice.reducer,
+    location: locationSlice.reducer,
+    savedPlaces: persist(savedPlacesSlice, savedPlacesPersistence),
+    settings: persist(settingsSlice, settingsPersistence),
+  });
+}
+
+export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
