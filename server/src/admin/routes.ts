@@ -4,6 +4,7 @@ import { csrf } from 'hono/csrf';
 import type { AppDependencies } from '../dependencies.ts';
 import { limitBodySize } from '../http/limits.ts';
 import { createRouter } from '../http/router.ts';
+import { createLotAdminRoutes } from '../lots/adminRoutes.ts';
 import { createStaffAdminRoutes } from '../staff/adminRoutes.ts';
 import { createAuditAdminRoutes } from '../staff/auditRoutes.ts';
 import { createAuth } from '../staff/auth.ts';
@@ -34,6 +35,7 @@ export function createAdminRoutes(dependencies: AppDependencies) {
     limitJsonBody,
     disableCaching,
   );
+  api.route('/', createLotAdminRoutes(dependencies));
   api.route('/', createStaffAdminRoutes(dependencies));
   api.route('/', createAuditAdminRoutes(dependencies));
 

@@ -22,6 +22,12 @@ const lotDepartureSchema = z
   })
   .openapi('LotDeparture');
 
+export const lotClosureSchema = z.object({
+  startDate: calendarDateSchema,
+  endDate: calendarDateSchema,
+  reason: z.string(),
+});
+
 const lotSchema = z
   .object({
     id: z.string(),
@@ -38,8 +44,7 @@ const lotSchema = z
     updatedAt: instantSchema,
     active: z.boolean(),
     routes: z.array(lotRouteSchema),
-    closure: z
-      .object({ startDate: calendarDateSchema, endDate: calendarDateSchema, reason: z.string() })
+    closure: lotClosureSchema
       .nullable()
       .describe('The current or next closure. Both dates are inclusive.'),
   })

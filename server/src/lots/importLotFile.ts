@@ -1,14 +1,13 @@
 import type { AppDependencies } from '../dependencies.ts';
+import { COMMAND_LINE_ACTOR } from '../staff/audit.ts';
 import { applyLotImport } from './import/applyLotImport.ts';
 import type { LotImportResult } from './import/schemas.ts';
 
 /** Imports every lot of a file, with its columns matched automatically, or throws InputFileError. */
 export function importLotFile(
-  { database, clock }: Pick<AppDependencies, 'database' | 'clock'>,
+  dependencies: Pick<AppDependencies, 'database' | 'clock'>,
   bytes: Buffer,
   fileName: string,
 ): Promise<LotImportResult> {
-  return database.transaction((transaction) =>
-    applyLotImport(transaction, { bytes, fileName }, new Date(clock.now())),
-  );
+  return applyLotImport(dependencies, COMMAND_LINE_ACTOR, { bytes, fileName });
 }

@@ -51,8 +51,3 @@ export function selectLotsWithClosure(database: Queryable, today: CalendarDate, 
 }
 
 export type LotWithClosure = Awaited<ReturnType<typeof selectLotsWithClosure>>[number];
-
-/** Makes other writers of lots wait until `transaction` ends. Readers are not blocked. */
-export async function lockLots(transaction: Queryable): Promise<void> {
-  await transaction.execute(sql`lock table ${lots} in share row exclusive mode`);
-}

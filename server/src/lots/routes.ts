@@ -4,8 +4,8 @@ import type { AppDependencies } from '../dependencies.ts';
 import { createNotFoundError } from '../http/errors.ts';
 import { createResponseCache } from '../http/responseCache.ts';
 import { createRouter } from '../http/router.ts';
-import { getCalendarDate } from '../lib/calendar.ts';
 import { getLotRoute, listLotsRoute, type Lot } from './contract.ts';
+import { getProgramDate } from './getProgramDate.ts';
 import { type LotWithClosure, selectLotsWithClosure } from './queries.ts';
 import { lots } from './tables.ts';
 
@@ -14,13 +14,13 @@ function toPublicLot({ version, ...lot }: LotWithClosure, routes: Lot['routes'] 
 }
 
 export function createLotRoutes(dependencies: AppDependencies) {
-  const { clock, config, database, region } = dependencies;
+  const { clock, database, region } = dependencies;
   const router = createRouter();
   const cache = createResponseCache(dependencies, ['lotsChanged']);
   region.onChange(cache.clear);
 
   const isActive = eq(lots.active, true);
-  const getToday = () => getCalendarDate(clock.now(), config.timeZone);
+  const getToday = () => getProgramDate(dependencies);
 
   router.openapi(listLotsRoute, (context) =>
     cache.respond(context, 'lots', async () => {

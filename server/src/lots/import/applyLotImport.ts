@@ -2,13 +2,15 @@ import { sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 
 import type { Queryable } from '../../db/database.ts';
-import { publishEvent } from '../../db/events.ts';
+import type { AppDependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/errors.ts';
 import { InputFileError } from '../../lib/InputFileError.ts';
+import type { Actor } from '../../staff/audit.ts';
 import { describeMissingColumns } from '../../tabular/columnNames.ts';
+import { changeLots } from '../changeLots.ts';
 import { LOT_FIELDS } from '../lotFields.ts';
 import type { StoredLot } from '../lotValues.ts';
-import { listStoredLots, lockLots } from '../queries.ts';
+import { listStoredLots } from '../queries.ts';
 import { lots } from '../tables.ts';
 import { IMPORT_FIELD_LABELS } from './importFields.ts';
 import { planInWorker } from './planInWorker.ts';
@@ -23,30 +25,31 @@ const MAX_REPORTED_ROW_COUNT = 10;
  * Imports every row of `file` or throws. With `expectedChecksum`, also throws if the import would
  * differ from the preview that gave that checksum.
  */
-export async function applyLotImport(
-  transaction: Queryable,
+export function applyLotImport(
+  dependencies: Pick<AppDependencies, 'database' | 'clock'>,
+  actor: Actor,
   file: LotFile,
-  now: Date,
   expectedChecksum?: string,
 ): Promise<LotImportResult> {
-  await lockLots(transaction);
-  const plan = await planInWorker(file, await listStoredLots(transaction));
-  checkPlan(plan, file.fileName);
-  if (expectedChecksum !== undefined && plan.checksum !== expectedChecksum) {
-    const message = 'The lots have changed since this preview. Review it again before you import.';
-    throw new ApiError(409, 'conflict', message);
-  }
+  return changeLots(dependencies, actor, async ({ transaction, now, recordChange }) => {
+    const plan = await planInWorker(file, await listStoredLots(transaction));
+    checkPlan(plan, file.fileName);
+    if (expectedChecksum !== undefined && plan.checksum !== expectedChecksum) {
+      const message = 'Someone changed the lots after this preview, so nothing was imported.';
+      throw new ApiError(409, 'editConflict', message);
+    }
 
-  const changedLots = [...plan.added, ...plan.changed].map(({ lot }) => lot);
-  for (let start = 0; start < changedLots.length; start += UPSERT_BATCH_SIZE) {
-    await upsertLots(transaction, changedLots.slice(start, start + UPSERT_BATCH_SIZE), now);
-  }
-  if (changedLots.length > 0) {
-    await publishEvent(transaction, 'lotsChanged');
-  }
-
-  const { added, changed, unchangedCount, warnings } = plan;
-  return { addedCount: added.length, changedCount: changed.length, unchangedCount, warnings };
+    const { added, changed, unchangedCount, warnings } = plan;
+    const changedLots = [...added, ...changed].map(({ lot }) => lot);
+    for (let start = 0; start < changedLots.length; start += UPSERT_BATCH_SIZE) {
+      await upsertLots(transaction, changedLots.slice(start, start + UPSERT_BATCH_SIZE), now);
+    }
+    if (changedLots.length > 0) {
+      const counts = `${added.length} added, ${changed.length} changed`;
+      await recordChange(`Imported lots from ${file.fileName}: ${counts}`);
+    }
+    return { addedCount: added.length, changedCount: changed.length, unchangedCount, warnings };
+  });
 }
 
 function checkPlan({ missingFields, columns, rejected, rowNoun }: LotImportPlan, fileName: string) {

@@ -1,4 +1,12 @@
+import { MEGABYTE } from '../../tabular/limits.ts';
+import type { TableLimits } from '../../tabular/table.ts';
 import { LOT_FIELD_LABELS } from '../lotFields.ts';
+
+export const LOT_FILE_LIMITS: TableLimits = {
+  maxBytes: 10 * MEGABYTE,
+  maxUnzippedBytes: 50 * MEGABYTE,
+  maxRowCount: 5000,
+};
 
 /** What a column of a lot file can hold. A cross street is joined to the intersection column. */
 export const IMPORT_FIELD_LABELS = {

@@ -2,22 +2,15 @@ import { createHash } from 'node:crypto';
 
 import { createColumnNamePredicate, matchColumns } from '../../tabular/columnNames.ts';
 import { findMedianCoordinate, isInRegion } from '../../tabular/coordinates.ts';
-import { MEGABYTE } from '../../tabular/limits.ts';
 import { readTable } from '../../tabular/readTable.ts';
-import { getCell, type Table, type TableLimits, type TableRow } from '../../tabular/table.ts';
+import { getCell, type Table, type TableRow } from '../../tabular/table.ts';
 import type { StoredLot } from '../lotValues.ts';
 import { LOT_COLUMN_ALIASES } from './columnAliases.ts';
 import { compareLots } from './compareLots.ts';
-import { REQUIRED_FIELDS } from './importFields.ts';
+import { LOT_FILE_LIMITS, REQUIRED_FIELDS } from './importFields.ts';
 import { createLotRowParser } from './parseLotRow.ts';
 import type { LotImportPlan, LotMapping } from './schemas.ts';
 import { createYesNoReader, listYesNoWarnings } from './yesNoValues.ts';
-
-export const LOT_FILE_LIMITS: TableLimits = {
-  maxBytes: 10 * MEGABYTE,
-  maxUnzippedBytes: 50 * MEGABYTE,
-  maxRowCount: 5000,
-};
 
 const COLUMN_SAMPLE_COUNT = 3;
 const COLUMN_SAMPLE_LENGTH = 60;

@@ -15,12 +15,10 @@ const yesNoMeaningSchema = z.object({
 });
 
 /** Staff's corrections to the automatic match. */
-export const lotMappingSchema = z
-  .object({
-    columnIndexes: columnIndexesSchema.optional(),
-    yesNoMeanings: z.array(yesNoMeaningSchema).max(1000).optional(),
-  })
-  .openapi('LotMapping');
+export const lotMappingSchema = z.object({
+  columnIndexes: columnIndexesSchema.optional(),
+  yesNoMeanings: z.array(yesNoMeaningSchema).max(1000).optional(),
+});
 
 const fieldValueSchema = z.union([z.string(), z.number(), z.boolean()]).nullable();
 const plannedLotSchema = z.object({
