@@ -4,6 +4,7 @@ import { Route } from 'react-router-dom';
 
 import { authProvider } from './api/authProvider.ts';
 import { dataProvider } from './api/dataProvider.ts';
+import { regionResource } from './region/regionResource.tsx';
 import { AdminLayout } from './shell/AdminLayout.tsx';
 import { i18nProvider } from './shell/i18nProvider.ts';
 import { SignInPage } from './shell/SignInPage.tsx';
@@ -33,6 +34,7 @@ export function App() {
       requireAuth
       disableTelemetry
     >
+      <Resource {...regionResource} />
       <Resource {...staffResource} />
       <Resource {...auditResource} />
       <CustomRoutes>

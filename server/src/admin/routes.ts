@@ -5,6 +5,7 @@ import type { AppDependencies } from '../dependencies.ts';
 import { limitBodySize } from '../http/limits.ts';
 import { createRouter } from '../http/router.ts';
 import { createLotAdminRoutes } from '../lots/adminRoutes.ts';
+import { createRegionAdminRoutes } from '../region/adminRoutes.ts';
 import { createStaffAdminRoutes } from '../staff/adminRoutes.ts';
 import { createAuditAdminRoutes } from '../staff/auditRoutes.ts';
 import { createAuth } from '../staff/auth.ts';
@@ -36,6 +37,7 @@ export function createAdminRoutes(dependencies: AppDependencies) {
     disableCaching,
   );
   api.route('/', createLotAdminRoutes(dependencies));
+  api.route('/', createRegionAdminRoutes(dependencies));
   api.route('/', createStaffAdminRoutes(dependencies));
   api.route('/', createAuditAdminRoutes(dependencies));
 

@@ -2,9 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import { importLotFile } from '../lots/importLotFile.ts';
 import { COMMAND_LINE_ACTOR } from '../staff/audit.ts';
-import { auditFileChange } from './files/auditFileChange.ts';
 import { type ImportDependencies, importRegionFile } from './files/importRegionFile.ts';
-import { activateFile, changeFiles } from './files/queries.ts';
+import { activateFiles } from './files/versions.ts';
 import type { RegionDirectoryEntry } from './listRegionDirectory.ts';
 import type { RegionFile } from './tables.ts';
 
@@ -23,34 +22,22 @@ export async function importRegionDirectory(
   onEntryStart: (entry: RegionDirectoryEntry, entryIndex: number) => void = () => {},
 ): Promise<RegionImportResult> {
   const files: RegionFile[] = [];
-  const result: RegionImportResult = { files: [] };
+  let lots: RegionImportResult['lots'];
 
   for (const [entryIndex, entry] of entries.entries()) {
     onEntryStart(entry, entryIndex);
     const { kind, fileName } = entry;
     const bytes = await readFile(entry.filePath);
     if (kind === 'lots') {
-      result.lots = await importLotFile(dependencies, bytes, fileName);
+      lots = await importLotFile(dependencies, bytes, fileName);
     } else {
       const input = { kind, fileName, bytes };
       files.push((await importRegionFile(dependencies, COMMAND_LINE_ACTOR, input)).file);
     }
   }
 
-  await changeFiles(dependencies.database, async (transaction) => {
-    for (const file of files) {
-      const isChanged = await activateFile(transaction, file);
-      if (isChanged) {
-        await auditFileChange(
-          transaction,
-          dependencies.clock,
-          COMMAND_LINE_ACTOR,
-          'Activated',
-          file,
-        );
-      }
-      result.files.push({ file, isChanged });
-    }
-  });
-  return result;
+  const ids = files.map(({ id }) => id);
+  const activatedFiles = await activateFiles(dependencies, COMMAND_LINE_ACTOR, ids);
+  const isActivated = (file: RegionFile) => activatedFiles.some(({ id }) => id === file.id);
+  return { files: files.map((file) => ({ file, isChanged: isActivated(file) })), lots };
 }

@@ -1,18 +1,12 @@
 import { MAX_TIME_HOURS } from '../gtfs/limits.ts';
 import { addDays, type CalendarDate } from '../lib/calendar.ts';
+import { findLastServiceDate, listSchedules } from './coverage.ts';
 import { REGION_FILE_KINDS } from './files/regionFile.ts';
 import type { RegionSummary } from './region.ts';
 import type { RegionFile } from './tables.ts';
 
 /** A trip can still be under way this many days after its service date. */
 const MAX_TRIP_DAYS = MAX_TIME_HOURS / 24 + 1;
-
-function findLastServiceDate(files: RegionFile[]): CalendarDate | undefined {
-  return files
-    .flatMap(({ report }) => report.schedule?.lastServiceDate ?? [])
-    .sort()
-    .at(-1);
-}
 
 /**
  * Leaves out schedules that have long ended, so that memory does not grow with each one. The last
@@ -33,7 +27,7 @@ export function summarizeFiles(files: RegionFile[]): RegionSummary {
   const centers = REGION_FILE_KINDS.flatMap(
     (kind) => files.findLast((file) => file.kind === kind)?.report.center ?? [],
   );
-  const agencyNames = files.flatMap(({ report }) => report.schedule?.agencyNames ?? []);
+  const agencyNames = listSchedules(files).flatMap((schedule) => schedule.agencyNames);
   return {
     mapCenter: centers.at(0) ?? null,
     transitAgencies: [...new Set(agencyNames)],

@@ -11,7 +11,11 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { instantColumn } from '../db/columns.ts';
-import { REGION_FILE_KINDS, type RegionFileReport } from './files/regionFile.ts';
+import {
+  REGION_FILE_KINDS,
+  REGION_FILE_STATUSES,
+  type RegionFileReport,
+} from './files/regionFile.ts';
 
 const bytea = customType<{ data: Uint8Array }>({ dataType: () => 'bytea' });
 
@@ -26,9 +30,7 @@ export const regionFiles = pgTable(
     report: json().$type<RegionFileReport>().notNull(),
     importedAt: instantColumn().notNull(),
     importedBy: text().notNull(),
-    status: text({ enum: ['new', 'active', 'inactive'] })
-      .notNull()
-      .default('new'),
+    status: text({ enum: REGION_FILE_STATUSES }).notNull().default('new'),
     /** Rises with each activation. Of two schedules that cover a date, the higher one applies. */
     activationOrder: integer().notNull().default(0),
   },

@@ -14,11 +14,11 @@ export function auditFileChange(
   transaction: Queryable,
   clock: Clock,
   actor: Actor,
-  verb: 'Imported' | 'Activated' | 'Deactivated' | 'Deleted',
+  verb: 'Imported' | 'Activated' | 'Rolled back' | 'Deleted',
   file: RegionFile,
 ): Promise<void> {
   return recordAudit(transaction, clock, actor, {
-    resource: 'region-files',
+    resource: 'region',
     recordId: String(file.id),
     summary: `${verb} the ${NOUNS[file.kind]} "${file.fileName}"`,
   });

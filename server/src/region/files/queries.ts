@@ -1,7 +1,7 @@
-import { and, asc, eq, ne, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, sql } from 'drizzle-orm';
 
 import type { Queryable } from '../../db/database.ts';
-import { publishEvent } from '../../db/events.ts';
+import { createNotFoundError } from '../../http/errors.ts';
 import { type RegionFile, regionFileChunks, regionFiles } from '../tables.ts';
 import { allocateSharedBytes } from '../workers/sharedValue.ts';
 import type { RegionFileKind } from './regionFile.ts';
@@ -23,8 +23,27 @@ export function listActiveFiles(database: Queryable): Promise<RegionFile[]> {
     .orderBy(asc(regionFiles.activationOrder));
 }
 
-export async function findFile(database: Queryable, id: number) {
-  return (await database.select().from(regionFiles).where(eq(regionFiles.id, id))).at(0);
+export function listFiles(database: Queryable): Promise<RegionFile[]> {
+  return database.select().from(regionFiles).orderBy(desc(regionFiles.id));
+}
+
+export async function getFile(database: Queryable, id: number): Promise<RegionFile> {
+  const [file] = await database.select().from(regionFiles).where(eq(regionFiles.id, id));
+  if (!file) {
+    throw createNotFoundError('file', String(id));
+  }
+  return file;
+}
+
+/** Returns the version that was replaced last. A schedule is never replaced, so it has none. */
+export async function findPreviousVersion(database: Queryable, activeFile: RegionFile) {
+  const versions = await database
+    .select()
+    .from(regionFiles)
+    .where(and(eq(regionFiles.kind, activeFile.kind), eq(regionFiles.status, 'replaced')))
+    .orderBy(desc(regionFiles.activationOrder))
+    .limit(1);
+  return versions.at(0);
 }
 
 export async function findFileByContent(database: Queryable, kind: RegionFileKind, sha256: string) {
@@ -73,37 +92,27 @@ export function changeFiles<Result>(
   });
 }
 
-/**
- * A schedule joins the active schedules; any other file replaces the active one of its kind.
- * Returns false if the file was already active.
- */
-export async function activateFile(transaction: Queryable, file: RegionFile): Promise<boolean> {
+export async function setStatus(
+  transaction: Queryable,
+  file: RegionFile,
+  status: RegionFile['status'],
+): Promise<void> {
+  await transaction.update(regionFiles).set({ status }).where(eq(regionFiles.id, file.id));
+}
+
+/** A schedule joins the active schedules; any other file replaces the active one of its kind. */
+export async function markActive(transaction: Queryable, file: RegionFile): Promise<void> {
   if (file.kind !== 'schedule') {
-    const isOtherActiveFile = and(
-      eq(regionFiles.kind, file.kind),
-      eq(regionFiles.status, 'active'),
-      ne(regionFiles.id, file.id),
-    );
-    await transaction.update(regionFiles).set({ status: 'inactive' }).where(isOtherActiveFile);
+    await transaction
+      .update(regionFiles)
+      .set({ status: 'replaced' })
+      .where(and(eq(regionFiles.kind, file.kind), eq(regionFiles.status, 'active')));
   }
-  const activatedFiles = await transaction
+  await transaction
     .update(regionFiles)
     .set({
       status: 'active',
       activationOrder: sql`(select max(activation_order) + 1 from ${regionFiles})`,
     })
-    .where(and(eq(regionFiles.id, file.id), ne(regionFiles.status, 'active')))
-    .returning({ id: regionFiles.id });
-  if (activatedFiles.length > 0) {
-    await publishEvent(transaction, 'regionChanged');
-  }
-  return activatedFiles.length > 0;
-}
-
-export async function deactivateFile(transaction: Queryable, file: RegionFile): Promise<void> {
-  await transaction
-    .update(regionFiles)
-    .set({ status: 'inactive' })
     .where(eq(regionFiles.id, file.id));
-  await publishEvent(transaction, 'regionChanged');
 }

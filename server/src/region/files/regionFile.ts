@@ -5,7 +5,10 @@ import type { BoundingBox } from '../../streets/streetData.ts';
 export const REGION_FILE_KINDS = ['schedule', 'streets', 'addresses'] as const;
 export type RegionFileKind = (typeof REGION_FILE_KINDS)[number];
 
-export const MAX_FILE_BYTES = 300_000_000;
+/** A file is `new` until it is first activated, and `replaced` once a later version is. */
+export const REGION_FILE_STATUSES = ['new', 'active', 'replaced', 'rolledBack'] as const;
+
+export const MAX_FILE_BYTES = 250_000_000;
 
 export const COUNT_NAMES = [
   'routes',

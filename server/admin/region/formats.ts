@@ -1,0 +1,20 @@
+import { Temporal } from 'temporal-polyfill';
+
+export function formatDate(date: string): string {
+  return Temporal.PlainDate.from(date).toLocaleString('en-US', { dateStyle: 'medium' });
+}
+
+export function formatDateRange(firstDate: string, lastDate: string): string {
+  return firstDate === lastDate
+    ? formatDate(firstDate)
+    : `${formatDate(firstDate)} to ${formatDate(lastDate)}`;
+}
+
+export function formatFileSize(byteCount: number): string {
+  const [unit, unitBytes] = byteCount < 1e6 ? ['kilobyte', 1e3] : ['megabyte', 1e6];
+  return (byteCount / unitBytes).toLocaleString('en-US', {
+    style: 'unit',
+    unit,
+    maximumFractionDigits: 1,
+  });
+}
