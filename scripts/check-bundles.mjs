@@ -82,6 +82,7 @@ function checkBundle(platform, outputDirectory) {
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${outputDirectory}`,
   ]);
 
   const { sources } = readJson(sourceMapPath);
