@@ -54,6 +54,26 @@ CREATE TABLE "devices" (
 	"last_seen_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "feedback_items" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"device_id" uuid NOT NULL,
+	"category" text NOT NULL,
+	"message" text NOT NULL,
+	"reply_email" text,
+	"app_version" text NOT NULL,
+	"platform" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"received_at" timestamp with time zone NOT NULL,
+	"handled_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "feedback_receipts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"device_id" uuid NOT NULL,
+	"address_hash" text NOT NULL,
+	"received_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "lot_closures" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"lot_id" text NOT NULL,
@@ -93,6 +113,16 @@ CREATE TABLE "news_posts" (
 	"published_at" timestamp with time zone,
 	"should_alert" boolean NOT NULL,
 	"updated_at" timestamp with time zone NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "program_details" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"description" text NOT NULL,
+	"phone" text,
+	"email" text,
+	"website" text,
 	"version" integer DEFAULT 1 NOT NULL
 );
 --> statement-breakpoint
@@ -204,6 +234,9 @@ ALTER TABLE "region_file_chunks" ADD CONSTRAINT "region_file_chunks_file_id_regi
 ALTER TABLE "staff_credentials" ADD CONSTRAINT "staff_credentials_user_id_staff_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."staff_members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_sessions" ADD CONSTRAINT "staff_sessions_user_id_staff_members_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."staff_members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "alert_messages_acknowledged_index" ON "alert_messages" USING btree ("alert_id") WHERE "alert_messages"."is_acknowledged";--> statement-breakpoint
+CREATE INDEX "feedback_items_received_index" ON "feedback_items" USING btree ("received_at","id");--> statement-breakpoint
+CREATE INDEX "feedback_receipts_device_index" ON "feedback_receipts" USING btree ("device_id","received_at");--> statement-breakpoint
+CREATE INDEX "feedback_receipts_address_index" ON "feedback_receipts" USING btree ("address_hash","received_at");--> statement-breakpoint
 CREATE INDEX "lot_closures_lot_id_index" ON "lot_closures" USING btree ("lot_id");--> statement-breakpoint
 CREATE INDEX "news_posts_published_index" ON "news_posts" USING btree ("published_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "region_files_single_active_index" ON "region_files" USING btree ("kind") WHERE "region_files"."status" = 'active' and "region_files"."kind" <> 'schedule';--> statement-breakpoint
