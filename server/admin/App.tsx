@@ -5,6 +5,9 @@ import { Route } from 'react-router-dom';
 import { authProvider } from './api/authProvider.ts';
 import { dataProvider } from './api/dataProvider.ts';
 import { regionResource } from './region/regionResource.tsx';
+import { DashboardPage } from './dashboard/DashboardPage.tsx';
+import { feedbackResource } from './feedback/feedbackResource.tsx';
+import { programResource } from './program/programResource.tsx';
 import { AdminLayout } from './shell/AdminLayout.tsx';
 import { i18nProvider } from './shell/i18nProvider.ts';
 import { SignInPage } from './shell/SignInPage.tsx';
@@ -28,6 +31,7 @@ export function App() {
       i18nProvider={i18nProvider}
       queryClient={queryClient}
       layout={AdminLayout}
+      dashboard={DashboardPage}
       loginPage={SignInPage}
       lightTheme={lightTheme}
       darkTheme={darkTheme}
@@ -35,6 +39,8 @@ export function App() {
       disableTelemetry
     >
       <Resource {...regionResource} />
+      <Resource {...feedbackResource} />
+      <Resource {...programResource} />
       <Resource {...staffResource} />
       <Resource {...auditResource} />
       <CustomRoutes>

@@ -9,12 +9,14 @@ import { createDevClock, readDevConfig } from './devConfig.ts';
 import { seedRegion } from './seedRegion.ts';
 import { createSampleForecastSource } from './sample-content/forecasts.ts';
 import { seedContent } from './seedContent.ts';
+import { seedProgram } from './seedProgram.ts';
 import { seedTestLogin, TEST_LOGIN } from './testLogin.ts';
 
 async function seedDatabase(dependencies: AppDependencies): Promise<void> {
   await seedTestLogin(dependencies);
   if (!process.env.REGION_DIRECTORY) {
     await seedContent(dependencies);
+    await seedProgram(dependencies);
   }
   await seedRegion(dependencies, process.env.REGION_DIRECTORY);
 }

@@ -9,6 +9,7 @@ import {
   useEditContext,
   useNotify,
   useRecordContext,
+  type EditBaseProps,
   type FormProps,
   type RaRecord,
   type TransformData,
@@ -100,11 +101,10 @@ function EditContent<Item extends RaRecord>({ getTitle, ...page }: EditPageProps
   return <Page key={record.id} title={getTitle(record)} {...page} />;
 }
 
-export function EditPage<Item extends RaRecord>({
-  transform,
-  children,
-  ...page
-}: EditPageProps<Item>) {
+export function EditPage<Item extends RaRecord>(
+  props: EditPageProps<Item> & Pick<EditBaseProps, 'id' | 'redirect'>,
+) {
+  const { id, redirect, transform, children, ...page } = props;
   const notify = useNotify();
   const [conflictMessage, setConflictMessage] = useState<string>();
 
@@ -119,6 +119,8 @@ export function EditPage<Item extends RaRecord>({
 
   return (
     <EditBase
+      id={id}
+      redirect={redirect}
       mutationMode="pessimistic"
       mutationOptions={{ onError: showError }}
       transform={transform}

@@ -1,15 +1,22 @@
 import type { MiddlewareHandler } from 'hono';
 import { csrf } from 'hono/csrf';
 
+import { createForecastAdminRoutes } from '../air/adminRoutes.ts';
+import { createAlertAdminRoutes } from '../alerts/adminRoutes.ts';
+import { createDashboardAdminRoutes } from '../dashboard/adminRoutes.ts';
 import type { AppDependencies } from '../dependencies.ts';
+import { createFeedbackAdminRoutes } from '../feedback/adminRoutes.ts';
 import { limitBodySize } from '../http/limits.ts';
 import { createRouter } from '../http/router.ts';
 import { createLotAdminRoutes } from '../lots/adminRoutes.ts';
 import { createRegionAdminRoutes } from '../region/adminRoutes.ts';
+import { createNewsAdminRoutes } from '../news/adminRoutes.ts';
+import { createProgramAdminRoutes } from '../program/adminRoutes.ts';
 import { createStaffAdminRoutes } from '../staff/adminRoutes.ts';
 import { createAuditAdminRoutes } from '../staff/auditRoutes.ts';
 import { createAuth } from '../staff/auth.ts';
 import { createAuthRoutes, requireStaff } from '../staff/authRoutes.ts';
+import { createVanpoolAdminRoutes } from '../vanpools/adminRoutes.ts';
 import { createAdminRouter } from './router.ts';
 import { createStaticRoutes } from './staticFiles.ts';
 
@@ -38,6 +45,13 @@ export function createAdminRoutes(dependencies: AppDependencies) {
   );
   api.route('/', createLotAdminRoutes(dependencies));
   api.route('/', createRegionAdminRoutes(dependencies));
+  api.route('/', createNewsAdminRoutes(dependencies));
+  api.route('/', createForecastAdminRoutes(dependencies));
+  api.route('/', createVanpoolAdminRoutes(dependencies));
+  api.route('/', createAlertAdminRoutes(dependencies));
+  api.route('/', createDashboardAdminRoutes(dependencies));
+  api.route('/', createFeedbackAdminRoutes(dependencies));
+  api.route('/', createProgramAdminRoutes(dependencies));
   api.route('/', createStaffAdminRoutes(dependencies));
   api.route('/', createAuditAdminRoutes(dependencies));
 

@@ -1,9 +1,18 @@
 import type { AppDependencies } from '../dependencies.ts';
+import { getClientAddress } from '../http/clientAddress.ts';
+import { ApiError } from '../http/errors.ts';
 import { createRouter } from '../http/router.ts';
 import { sendFeedbackRoute } from './contract.ts';
+import { storeFeedback } from './intake.ts';
 
-export function createFeedbackRoutes(_dependencies: AppDependencies) {
-  const router = createRouter();
-  [sendFeedbackRoute].forEach((route) => router.openAPIRegistry.registerPath(route));
-  return router;
+export function createFeedbackRoutes(dependencies: AppDependencies) {
+  return createRouter().openapi(sendFeedbackRoute, async (context) => {
+    const clientAddress = getClientAddress(context, dependencies.config.trustedProxyCount);
+    const result = await storeFeedback(dependencies, context.req.valid('json'), clientAddress);
+    if (result.status === 'limited') {
+      context.header('Retry-After', String(Math.ceil(result.retryAfterMs / 1000)));
+      throw new ApiError(429, 'rateLimited', 'Too many feedback messages in the past hour.');
+    }
+    return context.body(null, 204);
+  });
 }

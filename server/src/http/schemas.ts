@@ -1,7 +1,12 @@
 import { z } from '@hono/zod-openapi';
 
-export const instantSchema = z.iso.datetime({ offset: true });
-export const calendarDateSchema = z.iso.date();
+const YEAR_ERROR = 'Expected a year from 1900 to 2999';
+const hasSupportedYear = (text: string) => /^(19|2)/.test(text);
+
+export const instantSchema = z.iso
+  .datetime({ offset: true, abort: true })
+  .refine(hasSupportedYear, YEAR_ERROR);
+export const calendarDateSchema = z.iso.date({ abort: true }).refine(hasSupportedYear, YEAR_ERROR);
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
 export const coordinateSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema });

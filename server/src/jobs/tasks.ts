@@ -3,6 +3,7 @@ import { pruneDevices } from '../alerts/devices.ts';
 import { pruneAlertMessages } from '../alerts/messages.ts';
 import { sendDueAlerts } from '../alerts/outbox.ts';
 import type { AppDependencies } from '../dependencies.ts';
+import { pruneFeedbackReceipts } from '../feedback/intake.ts';
 import { pruneJobs, type TaskName } from './queue.ts';
 
 interface Task {
@@ -14,6 +15,7 @@ interface Task {
 async function pruneRecords({ clock, database }: AppDependencies): Promise<void> {
   await pruneAlertMessages(database, clock.now());
   await pruneDevices(database, clock.now());
+  await pruneFeedbackReceipts(database, clock.now());
   await pruneJobs(database);
 }
 

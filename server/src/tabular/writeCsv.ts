@@ -12,6 +12,10 @@ const BYTE_ORDER_MARK = '\uFEFF';
  * leading apostrophe, which `readTable` removes again. Pass numbers as numbers.
  */
 export function writeCsv(columns: string[], rows: CsvValue[][]): string {
-  const text = Papa.unparse([columns, ...rows], { escapeFormulae: FORMULA_PATTERN });
-  return `${BYTE_ORDER_MARK}${text}\r\n`;
+  return BYTE_ORDER_MARK + writeCsvRows([columns, ...rows]);
+}
+
+/** Returns lines that continue a file that `writeCsv` started. */
+export function writeCsvRows(rows: CsvValue[][]): string {
+  return `${Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
 }
