@@ -120,3 +120,10 @@ export function countCrossings(line: Polyline, from: Coordinate, to: Coordinate)
   }
   return crossingCount;
 }
+
+export function getCentroid(points: Coordinate[]): Coordinate {
+  return {
+    lat: points.reduce((sum, { lat }) => sum + lat, 0) / points.length,
+    lng: points.reduce((sum, { lng }) => sum + lng, 0) / points.length,
+  };
+}
