@@ -2,12 +2,16 @@ import { QueryClient } from '@tanstack/react-query';
 import { Admin, CustomRoutes, HttpError, Resource } from 'react-admin';
 import { Route } from 'react-router-dom';
 
+import { forecastResource } from './air/forecastResource.tsx';
+import { alertResource } from './alerts/alertResource.tsx';
 import { authProvider } from './api/authProvider.ts';
 import { dataProvider } from './api/dataProvider.ts';
 import { regionResource } from './region/regionResource.tsx';
 import { DashboardPage } from './dashboard/DashboardPage.tsx';
 import { feedbackResource } from './feedback/feedbackResource.tsx';
 import { programResource } from './program/programResource.tsx';
+import { lotResource } from './lots/lotResource.tsx';
+import { newsResource } from './news/newsResource.tsx';
 import { AdminLayout } from './shell/AdminLayout.tsx';
 import { i18nProvider } from './shell/i18nProvider.ts';
 import { SignInPage } from './shell/SignInPage.tsx';
@@ -15,6 +19,7 @@ import { darkTheme, lightTheme } from './shell/theme.ts';
 import { auditResource } from './staff/auditResource.tsx';
 import { ChangePasswordPage } from './staff/ChangePasswordPage.tsx';
 import { staffResource } from './staff/staffResource.tsx';
+import { vanpoolResource } from './vanpools/vanpoolResource.tsx';
 
 function shouldRetry(failureCount: number, error: Error): boolean {
   const isTransient = error instanceof HttpError && (error.status === 0 || error.status >= 500);
@@ -38,6 +43,11 @@ export function App() {
       requireAuth
       disableTelemetry
     >
+      <Resource {...lotResource} />
+      <Resource {...newsResource} />
+      <Resource {...forecastResource} />
+      <Resource {...vanpoolResource} />
+      <Resource {...alertResource} />
       <Resource {...regionResource} />
       <Resource {...feedbackResource} />
       <Resource {...programResource} />

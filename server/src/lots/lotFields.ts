@@ -27,3 +27,20 @@ export const LOT_TEXT_MAX_LENGTHS = {
 
 export const MAX_SPACES = 20_000;
 export const CLOSURE_REASON_MAX_LENGTH = 200;
+
+/** Six decimals are 0.1 m, and survive a spreadsheet's 15 significant digits. */
+const COORDINATE_DECIMALS = 6;
+
+export function roundDegrees(degrees: number): number {
+  return Number(degrees.toFixed(COORDINATE_DECIMALS));
+}
+
+export const NEW_LOT_DEFAULTS = {
+  spaces: null,
+  lighted: null,
+  bikeRacks: null,
+  bikeLockers: null,
+  bikeNotes: null,
+  notes: null,
+  active: true,
+};

@@ -7,3 +7,8 @@ export function formatMegabytes(byteCount: number): string {
 export function formatCount(count: number): string {
   return count.toLocaleString('en-US');
 }
+
+/** Returns `1 row` or `1,200 rows`. `noun` must have a regular plural. */
+export function formatQuantity(count: number, noun: string): string {
+  return `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
+}

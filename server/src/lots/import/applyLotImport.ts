@@ -7,6 +7,7 @@ import { ApiError } from '../../http/errors.ts';
 import { InputFileError } from '../../lib/InputFileError.ts';
 import type { Actor } from '../../staff/audit.ts';
 import { describeMissingColumns } from '../../tabular/columnNames.ts';
+import { formatQuantity } from '../../tabular/limits.ts';
 import { changeLots } from '../changeLots.ts';
 import { LOT_FIELDS } from '../lotFields.ts';
 import type { StoredLot } from '../lotValues.ts';
@@ -61,15 +62,11 @@ function checkPlan({ missingFields, columns, rejected, rowNoun }: LotImportPlan,
     throw new InputFileError(fileName, cause);
   }
   if (rejected.length > 0) {
-    const subject =
-      rejected.length === 1 ? `1 ${rowNoun} is` : `${rejected.length} ${rowNoun}s are`;
+    const summary = `no lot was imported, because of ${formatQuantity(rejected.length, `invalid ${rowNoun}`)}.`;
     const lines = rejected
       .slice(0, MAX_REPORTED_ROW_COUNT)
       .map(({ rowNumber, causes }) => `\n  ${rowNoun} ${rowNumber}: ${causes.join(' ')}`);
-    throw new InputFileError(
-      fileName,
-      `${subject} invalid, so no lot was imported.${lines.join('')}`,
-    );
+    throw new InputFileError(fileName, summary + lines.join(''));
   }
 }
 

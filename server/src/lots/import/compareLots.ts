@@ -1,26 +1,16 @@
 import { getDistanceMeters } from '../../lib/coordinate.ts';
 import { quoteCell } from '../../tabular/cells.ts';
 import { createLotId } from '../createLotId.ts';
-import { LOT_FIELDS } from '../lotFields.ts';
+import { LOT_FIELDS, NEW_LOT_DEFAULTS, roundDegrees } from '../lotFields.ts';
 import type { StoredLot } from '../lotValues.ts';
 import { matchLots } from './matchLots.ts';
-import { type FileLot, roundDegrees } from './parseLotRow.ts';
+import type { FileLot } from './parseLotRow.ts';
 import type { LotImportPlan } from './schemas.ts';
 
 export type LotComparison = Pick<
   LotImportPlan,
   'added' | 'changed' | 'rejected' | 'unchangedCount'
 >;
-
-const NEW_LOT_DEFAULTS = {
-  spaces: null,
-  lighted: null,
-  bikeRacks: null,
-  bikeLockers: null,
-  bikeNotes: null,
-  notes: null,
-  active: true,
-};
 
 /** Beyond this, a row with a stored lot's id and another name is another agency's lot. */
 const MAX_RENAMED_LOT_DISTANCE_METERS = 1000;

@@ -10,9 +10,9 @@ export const LOT_FILE_LIMITS: TableLimits = {
 
 /** What a column of a lot file can hold. A cross street is joined to the intersection column. */
 export const IMPORT_FIELD_LABELS = {
-  id: 'Lot ID',
   ...LOT_FIELD_LABELS,
   crossStreet: 'Cross street',
+  id: 'Lot ID',
 };
 
 export type ImportField = keyof typeof IMPORT_FIELD_LABELS;

@@ -3,7 +3,7 @@ import { collapseWhitespace, quoteCell } from '../../tabular/cells.ts';
 import { createCoordinateReader } from '../../tabular/coordinates.ts';
 import { formatCount } from '../../tabular/limits.ts';
 import { getCell, hasExtraCells, type Table, type TableRow } from '../../tabular/table.ts';
-import { LOT_TEXT_MAX_LENGTHS, MAX_SPACES } from '../lotFields.ts';
+import { LOT_TEXT_MAX_LENGTHS, MAX_SPACES, roundDegrees } from '../lotFields.ts';
 import type { LotValues } from '../lotValues.ts';
 import { parseCount } from './cellValues.ts';
 import { IMPORT_FIELD_LABELS, type ImportField, REQUIRED_FIELDS } from './importFields.ts';
@@ -19,9 +19,6 @@ export interface FileLot {
 }
 
 type Texts = Record<keyof typeof LOT_TEXT_MAX_LENGTHS, string>;
-
-/** Six decimals are 0.1 m, and survive a spreadsheet's 15 significant digits. */
-const COORDINATE_DECIMALS = 6;
 
 export function createLotRowParser(
   table: Table,
@@ -71,10 +68,6 @@ export function createLotRowParser(
     };
     return { rowNumber, id: texts.id, values };
   };
-}
-
-export function roundDegrees(degrees: number): number {
-  return Number(degrees.toFixed(COORDINATE_DECIMALS));
 }
 
 function readTexts(row: TableRow, columns: LotColumns): Texts {

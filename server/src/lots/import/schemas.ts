@@ -20,7 +20,7 @@ export const lotMappingSchema = z.object({
   yesNoMeanings: z.array(yesNoMeaningSchema).max(1000).optional(),
 });
 
-const fieldValueSchema = z.union([z.string(), z.number(), z.boolean()]).nullable();
+const fieldValueSchema = z.union([z.string().nullable(), z.number(), z.boolean()]);
 const plannedLotSchema = z.object({
   rowNumber: z.int(),
   lot: lotValuesSchema.extend({ id: z.string() }),

@@ -1,4 +1,5 @@
 import { quoteCell } from '../../tabular/cells.ts';
+import { formatQuantity } from '../../tabular/limits.ts';
 import { getCell, type TableRow } from '../../tabular/table.ts';
 import { LOT_FIELD_LABELS } from '../lotFields.ts';
 import { parseYesNo } from './cellValues.ts';
@@ -50,7 +51,7 @@ export function listYesNoWarnings(values: YesNoValue[]): string[] {
   return values
     .filter((value) => !value.isKnown)
     .map(({ field, text, rowCount }) => {
-      const lotCount = rowCount === 1 ? '1 lot' : `${rowCount} lots`;
+      const lotCount = formatQuantity(rowCount, 'lot');
       const outcome = field === 'active' ? 'it is ignored' : 'it is read as not listed';
       return `${LOT_FIELD_LABELS[field]} is ${quoteCell(text)} for ${lotCount}. That is neither yes nor no, so ${outcome}.`;
     });

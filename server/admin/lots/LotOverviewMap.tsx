@@ -1,0 +1,48 @@
+import { Box, Card, Stack, Typography, useTheme } from '@mui/material';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useListContext } from 'react-admin';
+import { useNavigate } from 'react-router-dom';
+
+import { api, getData } from '../api/client.ts';
+import { getStatusColor, STATUS_CHOICES } from './lotStatus.tsx';
+import { LotDots } from './map/LotDots.tsx';
+import { MapView } from './map/MapView.tsx';
+
+/** Shows every lot that matches the list's filters, on any page of the list. */
+export function LotOverviewMap() {
+  const { filterValues } = useListContext();
+  const { palette } = useTheme();
+  const navigate = useNavigate();
+  const openLot = useCallback((id: string) => navigate(encodeURIComponent(id)), [navigate]);
+  const { data: lots } = useQuery({
+    // Under the resource's key, so that react-admin reloads it with the list.
+    queryKey: ['lots', 'markers', filterValues],
+    queryFn: () => getData(api.GET('/admin/api/lot-markers', { params: { query: filterValues } })),
+    placeholderData: keepPreviousData,
+  });
+
+  if (lots?.length === 0 && Object.keys(filterValues).length === 0) {
+    return null;
+  }
+  return (
+    <Card sx={{ mb: 1 }}>
+      <MapView label="Map of the lots" height={360}>
+        {lots && <LotDots lots={lots} onSelect={openLot} />}
+      </MapView>
+      <Stack direction="row" sx={{ gap: 2.5, px: 2, py: 1.25, flexWrap: 'wrap' }}>
+        {STATUS_CHOICES.map(({ id, name }) => (
+          <Stack key={id} direction="row" sx={{ alignItems: 'center', gap: 0.75 }}>
+            <Box
+              sx={{ width: 10, height: 10, borderRadius: 1, bgcolor: getStatusColor(id, palette) }}
+            />
+            <Typography variant="body2">
+              <strong>{lots?.filter((lot) => lot.status === id).length}</strong>{' '}
+              {name.toLowerCase()}
+            </Typography>
+          </Stack>
+        ))}
+      </Stack>
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import { Box, Typography } from '@mui/material';
+
+import { LOT_FIELD_LABELS } from '../../../src/lots/lotFields.ts';
+import { formatLotValue } from '../formatLotValue.ts';
+import { LotNameText, LotValueText } from '../LotCells.tsx';
+import type { ImportPlan } from './importRequests.ts';
+
+type AddedRow = ImportPlan['added'][number];
+type ChangedRow = ImportPlan['changed'][number];
+type RejectedRow = ImportPlan['rejected'][number];
+
+const VALUE_FIELDS = ['spaces', 'lighted', 'bikeRacks', 'bikeLockers', 'active'] as const;
+
+export const ADDED_COLUMNS = {
+  Lot: ({ lot }: AddedRow) => <LotNameText {...lot} />,
+  ...Object.fromEntries(
+    VALUE_FIELDS.map((field) => [
+      LOT_FIELD_LABELS[field],
+      ({ lot }: AddedRow) => <LotValueText value={lot[field]} />,
+    ]),
+  ),
+};
+
+export const CHANGED_COLUMNS = {
+  Lot: ({ lot }: ChangedRow) => <LotNameText {...lot} />,
+  Changes: ({ changes }: ChangedRow) =>
+    changes.map(({ field, from, to }) => (
+      <Typography key={field} variant="body2" sx={{ maxWidth: 560, overflowWrap: 'anywhere' }}>
+        {LOT_FIELD_LABELS[field]}:{' '}
+        <Box component="del" sx={{ color: 'text.secondary' }}>
+          {formatLotValue(from)}
+        </Box>{' '}
+        → <strong>{formatLotValue(to)}</strong>
+      </Typography>
+    )),
+};
+
+export const REJECTED_COLUMNS = {
+  Lot: ({ name }: RejectedRow) => <LotNameText name={name || 'No name'} intersection="" />,
+  'What to fix': ({ causes }: RejectedRow) =>
+    causes.map((cause) => (
+      <Typography key={cause} variant="body2" color="error">
+        {cause}
+      </Typography>
+    )),
+};

@@ -1,0 +1,57 @@
+import ParkingIcon from '@mui/icons-material/LocalParkingOutlined';
+import { DeleteWithConfirmButton, useRecordContext, type ResourceProps } from 'react-admin';
+import { Route } from 'react-router-dom';
+
+import type { Schemas } from '../api/client.ts';
+import { CreatePage, EditPage } from '../components/RecordForm.tsx';
+import { ClosuresCard } from './closures/ClosuresCard.tsx';
+import { LotImportPage } from './import/LotImportPage.tsx';
+import { LotForm } from './LotForm.tsx';
+import { LotList } from './LotList.tsx';
+
+type Lot = Schemas['AdminLot'];
+
+const PARENT = { label: 'Lots', path: '/lots' };
+
+function LotCreate() {
+  return (
+    <CreatePage title="Add lot" parent={PARENT}>
+      <LotForm />
+    </CreatePage>
+  );
+}
+
+function DeleteLotButton() {
+  const lot = useRecordContext<Lot>();
+  if (!lot || lot.active) {
+    return null;
+  }
+  return (
+    <DeleteWithConfirmButton
+      label="Delete lot"
+      confirmTitle="Delete this lot?"
+      confirmContent="Riders already can’t see it. Deleting also erases its details and closures, and can’t be undone."
+      confirmColor="warning"
+      mutationMode="pessimistic"
+    />
+  );
+}
+
+function LotEdit() {
+  return (
+    <EditPage<Lot> getTitle={(lot) => lot.name} parent={PARENT}>
+      <LotForm secondaryActions={<DeleteLotButton />} />
+      <ClosuresCard />
+    </EditPage>
+  );
+}
+
+export const lotResource: ResourceProps = {
+  name: 'lots',
+  options: { label: 'Lots' },
+  icon: ParkingIcon,
+  list: LotList,
+  create: LotCreate,
+  edit: LotEdit,
+  children: <Route path="import" element={<LotImportPage />} />,
+};
