@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createRoute, z } from '@hono/zod-openapi';
 
-import { getCategory } from '../src/air/category.ts';
+import { getCategory, MAX_AQI } from '../src/air/category.ts';
 import { draftForecastAlert, recordAlertedCategory } from '../src/air/forecastAlerts.ts';
 import { storeStaffForecast } from '../src/air/queries.ts';
 import { getLocalTime } from '../src/air/schedule.ts';
@@ -21,7 +21,7 @@ const responses = { 201: describeJson(z.object({ id: z.string() }), 'Published a
 const publishForecastRoute = createRoute({
   method: 'post',
   path: '/forecasts',
-  request: { body: describeJsonBody(z.object({ aqi: z.int().min(0).max(9999) })) },
+  request: { body: describeJsonBody(z.object({ aqi: z.int().min(0).max(MAX_AQI) })) },
   responses,
 });
 

@@ -21,6 +21,9 @@ export const CATEGORY_NAMES: Record<AirCategory, string> = {
   Hazardous: 'Hazardous',
 };
 
+/** AirNow reports values above the 500 at which EPA's scale ends. */
+export const MAX_AQI = 9999;
+
 export function getCategory(aqi: number): AirCategory {
   if (aqi <= 50) return 'Good';
   if (aqi <= 100) return 'Moderate';
@@ -33,4 +36,8 @@ export function getCategory(aqi: number): AirCategory {
 /** Returns a positive number if `first` is worse than `second`. */
 export function compareCategories(first: AirCategory, second: AirCategory): number {
   return AIR_CATEGORIES.indexOf(first) - AIR_CATEGORIES.indexOf(second);
+}
+
+export function describeLevel({ aqi, category }: { aqi: number | null; category: AirCategory }) {
+  return aqi === null ? CATEGORY_NAMES[category] : `${CATEGORY_NAMES[category]}, AQI ${aqi}`;
 }

@@ -1,7 +1,9 @@
 import { desc, eq, gte, sql } from 'drizzle-orm';
 
+import { withdrawAlerts } from '../alerts/outbox.ts';
 import type { Queryable } from '../db/database.ts';
 import { publishEvent } from '../db/events.ts';
+import { createNotFoundError } from '../http/errors.ts';
 import type { CalendarDate } from '../lib/calendar.ts';
 import { compareCategories } from './category.ts';
 import type { IssuedForecast } from './ForecastSource.ts';
@@ -70,13 +72,20 @@ export async function storeStaffForecast(
   return storedForecast;
 }
 
-export async function findForecast(
-  database: Queryable,
-  date: CalendarDate,
-): Promise<AirForecast | undefined> {
+/** In a transaction, the row stays locked until its end. */
+export async function getForecastForUpdate(database: Queryable, id: string): Promise<AirForecast> {
   const [forecast] = await database
     .select()
     .from(airForecasts)
-    .where(eq(airForecasts.forecastDate, date));
+    // Compared as text, since `id` may not be a date.
+    .where(eq(sql`to_char(${airForecasts.forecastDate}, 'YYYY-MM-DD')`, id))
+    .for('update');
+  if (!forecast) throw createNotFoundError('forecast', id);
   return forecast;
+}
+
+export async function deleteForecast(transaction: Queryable, date: CalendarDate, nowMs: number) {
+  await transaction.delete(airForecasts).where(eq(airForecasts.forecastDate, date));
+  await withdrawAlerts(transaction, { type: 'air', contentId: date }, nowMs);
+  await publishEvent(transaction, 'airChanged');
 }

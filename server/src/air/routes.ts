@@ -5,7 +5,7 @@ import { listAirForecastsRoute } from './contract.ts';
 import { listForecasts } from './queries.ts';
 import type { AirForecast } from './tables.ts';
 
-export function toPublicForecast(forecast: AirForecast) {
+function toPublicForecast(forecast: AirForecast) {
   const { issueDate, alertedCategory, version, ...fields } = forecast;
   return { id: forecast.forecastDate, ...fields };
 }

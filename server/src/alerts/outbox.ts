@@ -1,4 +1,4 @@
-import { and, asc, eq, gt, isNull, lt, lte, sql, type SQL } from 'drizzle-orm';
+import { and, asc, eq, gt, inArray, isNull, lt, lte, sql, type SQL } from 'drizzle-orm';
 
 import type { Queryable } from '../db/database.ts';
 import type { AppDependencies } from '../dependencies.ts';
@@ -64,6 +64,26 @@ export async function createAlert(
 
 export function countAlerts(database: Queryable, content: ContentReference): Promise<number> {
   return database.$count(alerts, isAbout(content));
+}
+
+/** Returns those of `contentIds` that have an alert whose time has come. */
+export async function listAlertedContentIds(
+  database: Queryable,
+  type: AlertType,
+  contentIds: string[],
+  nowMs: number,
+): Promise<string[]> {
+  const rows = await database
+    .selectDistinct({ contentId: alerts.contentId })
+    .from(alerts)
+    .where(
+      and(
+        eq(alerts.type, type),
+        inArray(alerts.contentId, contentIds),
+        lte(alerts.sendAt, new Date(nowMs)),
+      ),
+    );
+  return rows.map((row) => row.contentId);
 }
 
 /**

@@ -1,7 +1,9 @@
-import { and, desc, eq, gt, lte, min, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, isNull, lte, min, sql, type SQL } from 'drizzle-orm';
 
 import type { Queryable } from '../db/database.ts';
-import { newsPosts } from './tables.ts';
+import { createNotFoundError } from '../http/errors.ts';
+import type { NewsStatus } from './fields.ts';
+import { newsPosts, type NewsPost } from './tables.ts';
 
 const { id, title, summary, body, category, eventDate, link } = newsPosts;
 const PUBLIC_COLUMNS = {
@@ -16,8 +18,15 @@ const PUBLIC_COLUMNS = {
   publishedAt: sql`${newsPosts.publishedAt}`.mapWith((text: string) => new Date(text)),
 };
 
-function isPublished(nowMs: number) {
-  return lte(newsPosts.publishedAt, new Date(nowMs));
+/** A condition on `newsPosts`. */
+export function hasStatus(status: NewsStatus, nowMs: number): SQL {
+  const { publishedAt } = newsPosts;
+  const now = new Date(nowMs);
+  return {
+    draft: isNull(publishedAt),
+    scheduled: gt(publishedAt, now),
+    published: lte(publishedAt, now),
+  }[status];
 }
 
 export function listPublishedPosts(
@@ -28,7 +37,7 @@ export function listPublishedPosts(
   return database
     .select(PUBLIC_COLUMNS)
     .from(newsPosts)
-    .where(isPublished(nowMs))
+    .where(hasStatus('published', nowMs))
     .orderBy(desc(newsPosts.publishedAt), desc(newsPosts.id))
     .limit(size)
     .offset((page - 1) * size);
@@ -38,7 +47,7 @@ export async function findPublishedPost(database: Queryable, postId: string, now
   const posts = await database
     .select(PUBLIC_COLUMNS)
     .from(newsPosts)
-    .where(and(eq(newsPosts.id, postId), isPublished(nowMs)));
+    .where(and(eq(newsPosts.id, postId), hasStatus('published', nowMs)));
   return posts.at(0);
 }
 
@@ -47,6 +56,17 @@ export async function findNextPublicationMs(database: Queryable, nowMs: number) 
   const [{ publishedAt }] = await database
     .select({ publishedAt: min(newsPosts.publishedAt) })
     .from(newsPosts)
-    .where(gt(newsPosts.publishedAt, new Date(nowMs)));
+    .where(hasStatus('scheduled', nowMs));
   return publishedAt?.getTime();
+}
+
+/** In a transaction, the row stays locked until its end. */
+export async function getPostForUpdate(database: Queryable, postId: string): Promise<NewsPost> {
+  const [post] = await database
+    .select()
+    .from(newsPosts)
+    .where(eq(newsPosts.id, postId))
+    .for('update');
+  if (!post) throw createNotFoundError('news post', postId);
+  return post;
 }

@@ -8,7 +8,7 @@ import {
 } from '../alerts/outbox.ts';
 import type { Queryable } from '../db/database.ts';
 import { publishEvent } from '../db/events.ts';
-import type { VanpoolStatus } from './fields.ts';
+import { getOpeningAlertText, type VanpoolStatus } from './fields.ts';
 import { vanpoolOpenings, type VanpoolOpening } from './tables.ts';
 
 export type OpeningValues = Omit<VanpoolOpening, 'id' | 'postedAt' | 'version'>;
@@ -19,14 +19,8 @@ export function getOpeningStatus(opening: VanpoolOpening, nowMs: number): Vanpoo
 }
 
 export function draftOpeningAlert(opening: VanpoolOpening): AlertDraft {
-  const seats = opening.seatsOpen === 1 ? '1 vanpool seat' : `${opening.seatsOpen} vanpool seats`;
-  return {
-    type: 'vanpool',
-    contentId: opening.id,
-    title: `${seats} open`,
-    body: `${opening.originArea} to ${opening.destinationArea}. ${opening.schedule}`,
-    expiresAt: opening.expiresAt,
-  };
+  const { id: contentId, expiresAt } = opening;
+  return { type: 'vanpool', contentId, expiresAt, ...getOpeningAlertText(opening) };
 }
 
 /** Publishes the opening and alerts subscribers. Returns undefined if one with `id` exists. */

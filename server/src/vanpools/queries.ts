@@ -1,6 +1,7 @@
 import { and, desc, eq, gt, lte, type SQL } from 'drizzle-orm';
 
 import type { Queryable } from '../db/database.ts';
+import { createNotFoundError } from '../http/errors.ts';
 import type { VanpoolStatus } from './fields.ts';
 import { vanpoolOpenings, type VanpoolOpening } from './tables.ts';
 
@@ -21,4 +22,18 @@ export function listOpenOpenings(database: Queryable, nowMs: number): Promise<Va
     .from(vanpoolOpenings)
     .where(hasStatus('open', nowMs))
     .orderBy(desc(vanpoolOpenings.postedAt), vanpoolOpenings.id);
+}
+
+/** In a transaction, the row stays locked until its end. */
+export async function getOpeningForUpdate(
+  database: Queryable,
+  id: string,
+): Promise<VanpoolOpening> {
+  const [opening] = await database
+    .select()
+    .from(vanpoolOpenings)
+    .where(eq(vanpoolOpenings.id, id))
+    .for('update');
+  if (!opening) throw createNotFoundError('vanpool opening', id);
+  return opening;
 }

@@ -1,0 +1,111 @@
+import { Alert, Card, Divider, Skeleton, Stack, Typography } from '@mui/material';
+import { useGetList, type RaRecord, type UseGetListHookValue } from 'react-admin';
+
+import { describeLevel } from '../../src/air/category.ts';
+import type { AlertType } from '../../src/alerts/PushSender.ts';
+import type { Schemas } from '../api/client.ts';
+import { Page } from '../components/Page.tsx';
+import { formatCalendarDate, useProgramTime } from '../components/programTime.tsx';
+import { TwoLineText } from '../components/TwoLineText.tsx';
+import { SendAlertButton } from './SendAlertButton.tsx';
+
+const FIRST_PAGE = { page: 1, perPage: 5 };
+
+interface SubjectCardProps<Item extends RaRecord> {
+  type: AlertType;
+  heading: string;
+  emptyText: string;
+  list: Pick<UseGetListHookValue<Item>, 'data' | 'error'>;
+  describe: (item: Item) => { title: string; detail: string };
+}
+
+function SubjectCard<Item extends RaRecord>(props: SubjectCardProps<Item>) {
+  const { type, heading, emptyText, list, describe } = props;
+  return (
+    <Card component="section" aria-label={heading} sx={{ px: 3, pt: 2.5, pb: 1, mb: 2 }}>
+      <Typography variant="h2">{heading}</Typography>
+      {list.error && (
+        <Alert severity="error" sx={{ my: 1.5 }}>
+          {list.error.message}
+        </Alert>
+      )}
+      {!list.data && !list.error && <Skeleton height={72} />}
+      {list.data?.length === 0 && (
+        <Typography color="textSecondary" sx={{ py: 1.5 }}>
+          {emptyText}
+        </Typography>
+      )}
+      <Stack divider={<Divider />}>
+        {list.data?.map((item) => (
+          <Stack
+            key={item.id}
+            direction="row"
+            sx={{ py: 1.5, gap: 2, alignItems: 'center', justifyContent: 'space-between' }}
+          >
+            <TwoLineText {...describe(item)} />
+            <SendAlertButton type={type} contentId={String(item.id)} variant="outlined" />
+          </Stack>
+        ))}
+      </Stack>
+    </Card>
+  );
+}
+
+export function SendAlertPage() {
+  const { getNow, formatInstant } = useProgramTime();
+  const today = getNow().toPlainDate().toString();
+  const forecasts = useGetList<Schemas['AdminForecast']>('forecasts', {
+    pagination: FIRST_PAGE,
+    sort: { field: 'forecastDate', order: 'DESC' },
+  });
+  const posts = useGetList<Schemas['NewsPost']>('news', {
+    pagination: FIRST_PAGE,
+    sort: { field: 'publishedAt', order: 'DESC' },
+    filter: { status: 'published' },
+  });
+  const openings = useGetList<Schemas['AdminVanpoolOpening']>('vanpools', {
+    pagination: FIRST_PAGE,
+    sort: { field: 'postedAt', order: 'DESC' },
+    filter: { status: 'open' },
+  });
+
+  return (
+    <Page
+      title="Send an alert"
+      description="Choose what it is about. You will see the message and who gets it before it is sent. Older posts and openings have the same button in their own lists."
+      parent={{ label: 'Alerts', path: '/alerts' }}
+      maxWidth={760}
+    >
+      <SubjectCard
+        type="air"
+        heading="Forecasts"
+        emptyText="There is no forecast for today or tomorrow."
+        list={{
+          data: forecasts.data?.filter((forecast) => forecast.forecastDate >= today),
+          error: forecasts.error,
+        }}
+        describe={(forecast) => ({
+          title: formatCalendarDate(forecast.forecastDate),
+          detail: describeLevel(forecast),
+        })}
+      />
+      <SubjectCard
+        type="news"
+        heading="Latest posts"
+        emptyText="No post is published."
+        list={posts}
+        describe={(post) => ({ title: post.title, detail: formatInstant(post.publishedAt) })}
+      />
+      <SubjectCard
+        type="vanpool"
+        heading="Latest vanpool openings"
+        emptyText="No opening is listed."
+        list={openings}
+        describe={(opening) => ({
+          title: `${opening.originArea} to ${opening.destinationArea}`,
+          detail: opening.schedule,
+        })}
+      />
+    </Page>
+  );
+}

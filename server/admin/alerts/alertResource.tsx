@@ -1,0 +1,114 @@
+import NotificationsIcon from '@mui/icons-material/NotificationsOutlined';
+import { Box, LinearProgress, Typography } from '@mui/material';
+import { DataTable, SelectInput, type ResourceProps } from 'react-admin';
+
+import type { Schemas } from '../api/client.ts';
+import { ListPage } from '../components/ListPage.tsx';
+import { InstantText } from '../components/programTime.tsx';
+import { StatusChip, type Tone } from '../components/StatusChip.tsx';
+import { TwoLineText } from '../components/TwoLineText.tsx';
+import { SendAlertPage } from './SendAlertPage.tsx';
+
+type AdminAlert = Schemas['AdminAlert'];
+
+const REFRESH_INTERVAL_MS = 5000;
+
+const TYPE_NAMES = { air: 'Air quality', news: 'News', vanpool: 'Vanpool' };
+
+const STATUS_CHIPS: Record<AdminAlert['status'], { label: string; tone: Tone }> = {
+  scheduled: { label: 'Scheduled', tone: 'info' },
+  sending: { label: 'Sending', tone: 'info' },
+  sent: { label: 'Sent', tone: 'success' },
+  missed: { label: 'Expired unsent', tone: 'error' },
+  withdrawn: { label: 'Withdrawn', tone: 'neutral' },
+  replaced: { label: 'Replaced', tone: 'neutral' },
+};
+
+const FILTERS = [
+  <SelectInput
+    key="type"
+    source="type"
+    choices={Object.entries(TYPE_NAMES).map(([id, name]) => ({ id, name }))}
+    emptyText="All types"
+    alwaysOn
+  />,
+];
+
+function DeliveryProgress({ sentAt, recipientCount, deliveredCount }: AdminAlert) {
+  if (!sentAt) return null;
+  return (
+    <Box sx={{ minWidth: 130 }}>
+      <Typography variant="body2" sx={{ whiteSpace: 'nowrap', fontVariantNumeric: 'tabular-nums' }}>
+        {recipientCount === 0
+          ? 'No subscribers'
+          : `${deliveredCount.toLocaleString('en-US')} of ${recipientCount.toLocaleString('en-US')} sent`}
+      </Typography>
+      {recipientCount > 0 && (
+        <LinearProgress
+          aria-label="Share delivered"
+          variant="determinate"
+          color="secondary"
+          value={Math.min(100, (100 * deliveredCount) / recipientCount)}
+          sx={{ mt: 0.5, borderRadius: 1 }}
+        />
+      )}
+    </Box>
+  );
+}
+
+function AlertList() {
+  return (
+    <ListPage
+      title="Alerts"
+      description="An alert counts as delivered once a phone has shown it. A phone whose app is closed can take 15 minutes or more."
+      sort={{ field: 'sendAt', order: 'DESC' }}
+      queryOptions={{ refetchInterval: REFRESH_INTERVAL_MS }}
+      filters={FILTERS}
+      createLabel="Send an alert"
+      empty={{
+        title: 'No alerts yet',
+        hint: 'Publishing a post, a vanpool opening or tomorrow’s forecast sends one.',
+      }}
+    >
+      <DataTable bulkActionButtons={false} rowClick={false}>
+        <DataTable.Col<AdminAlert>
+          label="Alert"
+          render={({ title, body }) => <TwoLineText title={title} detail={body} />}
+        />
+        <DataTable.Col<AdminAlert>
+          label="Type"
+          sx={{ whiteSpace: 'nowrap' }}
+          render={({ type }) => TYPE_NAMES[type]}
+        />
+        <DataTable.Col<AdminAlert>
+          source="sendAt"
+          label="When"
+          render={({ sendAt, sentAt, staffName }) => (
+            <>
+              <InstantText instant={sentAt ?? sendAt} />
+              <Typography variant="body2" color="textSecondary">
+                {staffName ? `By ${staffName}` : 'Automatic'}
+              </Typography>
+            </>
+          )}
+        />
+        <DataTable.Col<AdminAlert>
+          label="Status"
+          render={({ status }) => <StatusChip {...STATUS_CHIPS[status]} />}
+        />
+        <DataTable.Col<AdminAlert>
+          label="Delivered"
+          render={(alert) => <DeliveryProgress {...alert} />}
+        />
+      </DataTable>
+    </ListPage>
+  );
+}
+
+export const alertResource: ResourceProps = {
+  name: 'alerts',
+  options: { label: 'Alerts' },
+  icon: NotificationsIcon,
+  list: AlertList,
+  create: SendAlertPage,
+};

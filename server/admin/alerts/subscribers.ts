@@ -1,0 +1,17 @@
+import { useQuery } from '@tanstack/react-query';
+
+import type { AlertType } from '../../src/alerts/PushSender.ts';
+import { api, getData } from '../api/client.ts';
+
+export function formatPhoneCount(count: number): string {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? 'phone' : 'phones'}`;
+}
+
+/** Returns a phrase such as "1,204 phones", or a general one until the count has loaded. */
+export function useRecipientPhrase(type: AlertType): string {
+  const { data: counts } = useQuery({
+    queryKey: ['subscribers'],
+    queryFn: () => getData(api.GET('/admin/api/subscribers')),
+  });
+  return counts ? formatPhoneCount(counts[type]) : 'subscribed phones';
+}

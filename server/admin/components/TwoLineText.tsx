@@ -1,0 +1,14 @@
+import { Box, Typography } from '@mui/material';
+import type { ReactNode } from 'react';
+
+/** A row's title above a muted line of detail. */
+export function TwoLineText({ title, detail }: { title: ReactNode; detail: ReactNode }) {
+  return (
+    <Box sx={{ minWidth: 160, overflowWrap: 'anywhere' }}>
+      <Typography sx={{ fontWeight: 700, lineHeight: 1.35 }}>{title}</Typography>
+      <Typography variant="body2" color="textSecondary">
+        {detail}
+      </Typography>
+    </Box>
+  );
+}
