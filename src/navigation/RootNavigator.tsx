@@ -3,6 +3,8 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { MapPickerScreen } from '../screens/places/MapPickerScreen';
+import { PlaceSearchScreen } from '../screens/places/PlaceSearchScreen';
 import { useServices } from '../services/ServicesContext';
 import { useTheme } from '../theme';
 import { createNavigationTheme } from './navigationTheme';
@@ -23,6 +25,8 @@ export function RootNavigator() {
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : undefined }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="PlaceSearch" component={PlaceSearchScreen} />
+        <Stack.Screen name="MapPicker" component={MapPickerScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );
