@@ -4,7 +4,7 @@ import type { Itinerary, SearchAnchor } from './itineraries/itinerary.ts';
 import { selectItineraries } from './itineraries/selectItineraries.ts';
 import { findLastDepartureTime, findNextDepartureTime } from './itineraries/serviceSpan.ts';
 import { findWalkOnly } from './itineraries/walkOnly.ts';
-import { MAX_WINDOW_SECONDS } from './limits.ts';
+import { MAX_LOT_TRAVEL_SECONDS, MAX_WINDOW_SECONDS } from './limits.ts';
 import { listLotLinks, listReturnLinks, type LotContext } from './lots/lotLinks.ts';
 import { findInvalidFields, type ResolvedQuery, resolveQuery } from './resolveQuery.ts';
 import { describeItineraries } from './steps/describeItineraries.ts';
@@ -56,12 +56,22 @@ function checkParkAndRide({ context, query, ends, anchor, maxEndOffset }: Search
   return hasCandidate(context, { access, egress: ends.egress }, anchor, maxEndOffset);
 }
 
+/** A rider who has lots within reach, though none on the way, is inside the service area. */
+function checkOutsideArea({ context, query, ends }: Search): boolean {
+  if (ends.egress.length === 0) return true;
+  if (ends.access.length > 0) return false;
+  if (query.access === 'walk' || query.lotId || query.returnLotId) return true;
+  return (
+    context.lotIndex.listReachable(query.access, query.from, MAX_LOT_TRAVEL_SECONDS).length === 0
+  );
+}
+
 function explainNoOptions(search: Search): TripPlan {
   const { context, query, ends, anchor, now } = search;
-  const isOutsideArea = ends.access.length === 0 || ends.egress.length === 0;
+  const isOutsideArea = checkOutsideArea(search);
   const startTime =
     anchor.mode === 'depart' ? anchor.time : Math.max(anchor.time - MAX_WINDOW_SECONDS, now);
-  const nextTime = isOutsideArea ? undefined : findNextDepartureTime(context, ends, startTime);
+  const nextTime = findNextDepartureTime(context, ends, startTime);
   const isTransitOnly = query.access === 'walk' && !query.lotId && !query.returnLotId;
   return {
     options: [],

@@ -1,6 +1,7 @@
 import { toLotPoint } from './itineraries/itinerary.ts';
 import { listWalkLinks, toEndPoint, type TripEnds } from './itineraries/tripEnds.ts';
 import type { WalkOnlyRoute } from './itineraries/walkOnly.ts';
+import { MAX_LOT_WALK_METERS } from './limits.ts';
 import { isClosedAt } from './lots/closures.ts';
 import { hasBikeParking, type Vehicle } from './lots/lotIndex.ts';
 import {
@@ -26,6 +27,10 @@ function findLotFault(context: LotContext, query: TripQuery, lotId: string): str
   }
   if (query.access === 'bike' && !hasBikeParking(lot)) {
     return `The lot "${lot.name}" has no bike racks or lockers`;
+  }
+  const hasSchedule = context.network.feeds.length > 0;
+  if (hasSchedule && context.lotIndex.listWalks(context.walking, lot).length === 0) {
+    return `The lot "${lot.name}" has no transit stop within a ${MAX_LOT_WALK_METERS} m walk`;
   }
   return undefined;
 }

@@ -1,6 +1,9 @@
 import { getDistanceMeters } from '../../lib/coordinate.ts';
+import type { RiderContext } from '../context.ts';
 import { TRANSFER_SLACK_SECONDS } from '../limits.ts';
-import { getWalkSeconds, type Walking } from '../walking.ts';
+import { findTransferRule } from '../network/transferRules.ts';
+import { getAlightNode, getBoardNode } from '../raptor/journey.ts';
+import { getWalkSeconds } from '../walking.ts';
 import {
   createTransitItinerary,
   getArriveTime,
@@ -8,6 +11,7 @@ import {
   type Itinerary,
   type Leg,
   listStreetLegs,
+  type RideLeg,
   sumDurations,
 } from './itinerary.ts';
 
@@ -17,8 +21,13 @@ function isOneStopRide(legs: Leg[], index: number): boolean {
   return isRide(leg) && leg.alightPosition - leg.boardPosition === 1 && !staysOnBoard;
 }
 
+function hasTransferRule({ network: { nodes } }: RiderContext, from: RideLeg, to: RideLeg) {
+  const fromScope = nodes[getAlightNode(from.timetable, from)].scope;
+  return findTransferRule(fromScope, nodes[getBoardNode(to.timetable, to)].scope) !== undefined;
+}
+
 /** Returns the itinerary with one walk in place of a ride and its adjacent walks, if it fits. */
-function findWalkingVariant(walking: Walking, { legs }: Itinerary, rideIndex: number) {
+function findWalkingVariant(context: RiderContext, { legs }: Itinerary, rideIndex: number) {
   const firstIndex = legs[rideIndex - 1]?.mode === 'walk' ? rideIndex - 1 : rideIndex;
   const lastIndex = legs[rideIndex + 1]?.mode === 'walk' ? rideIndex + 1 : rideIndex;
   const [first, last] = [legs[firstIndex], legs[lastIndex]];
@@ -26,6 +35,9 @@ function findWalkingVariant(walking: Walking, { legs }: Itinerary, rideIndex: nu
 
   const previousRide = earlierLegs.findLast(isRide);
   const nextRide = laterLegs.find(isRide);
+  if (previousRide && nextRide && hasTransferRule(context, previousRide, nextRide))
+    return undefined;
+
   const startTime = previousRide ? getArriveTime(previousRide) : first.departTime;
   const endTime = nextRide ? nextRide.departTime : getArriveTime(last);
   const maxSeconds = endTime - startTime - (previousRide && nextRide ? TRANSFER_SLACK_SECONDS : 0);
@@ -34,7 +46,7 @@ function findWalkingVariant(walking: Walking, { legs }: Itinerary, rideIndex: nu
   // A long wait may leave time for a walk that is slower than the ride; that walk is no better.
   const movingSeconds = sumDurations(legs.slice(firstIndex, lastIndex + 1));
   const limitSeconds = Math.min(maxSeconds, movingSeconds + 2 * TRANSFER_SLACK_SECONDS);
-  const walkSeconds = walking.findWalkSeconds(first.from, last.to, limitSeconds);
+  const walkSeconds = context.walking.findWalkSeconds(first.from, last.to, limitSeconds);
   if (walkSeconds === undefined) return undefined;
 
   const walkLegs = listStreetLegs('walk', first.from, last.to, walkSeconds);
@@ -45,13 +57,13 @@ function findWalkingVariant(walking: Walking, { legs }: Itinerary, rideIndex: nu
  * The search limits the length of a walk, so it may bridge two walks with a one-stop ride. This
  * function replaces such a ride where walking all the way is as quick.
  */
-export function replaceShortRides(walking: Walking, itinerary: Itinerary): Itinerary {
+export function replaceShortRides(context: RiderContext, itinerary: Itinerary): Itinerary {
   if (itinerary.boardingCount < 2) return itinerary;
 
   for (const index of itinerary.legs.keys()) {
     const variant =
-      isOneStopRide(itinerary.legs, index) && findWalkingVariant(walking, itinerary, index);
-    if (variant) return replaceShortRides(walking, variant);
+      isOneStopRide(itinerary.legs, index) && findWalkingVariant(context, itinerary, index);
+    if (variant) return replaceShortRides(context, variant);
   }
   return itinerary;
 }

@@ -28,7 +28,7 @@ export function searchItineraries(
   });
   return journeys
     .map((journey) => buildLegs({ nodes, timetable, accessLinks, egressLinks }, journey))
-    .map((legs) => replaceShortRides(context.walking, createTransitItinerary(legs)));
+    .map((legs) => replaceShortRides(context, createTransitItinerary(legs)));
 }
 
 /** False if the rider would wait for hours on the way, or would park on a date of a closure. */

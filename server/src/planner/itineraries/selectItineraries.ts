@@ -67,11 +67,14 @@ function isOutweighed(candidate: Itinerary, other: Itinerary): boolean {
   return getCost(other) + shiftSeconds + tolerance <= getCost(candidate);
 }
 
-/** Returns the candidates that no other outweighs. The first has the lowest end offset. */
+/** Returns the candidate with the lowest end offset, any walk, and those that nothing outweighs. */
 export function listWorthwhile(candidates: Itinerary[], anchor: SearchAnchor): Itinerary[] {
   const byCost = candidates.toSorted((first, second) => getCost(first) - getCost(second));
   const best = findMinimum(byCost, (candidate) => getEndOffset(candidate, anchor));
-  const worthwhile = best ? [best] : [];
+  if (!best) return [];
+
+  const walks = byCost.filter((candidate) => candidate.boardingCount === 0);
+  const worthwhile = [...new Set([best, ...walks])];
   for (const candidate of byCost) {
     if (!worthwhile.some((other) => isOutweighed(candidate, other))) worthwhile.push(candidate);
   }

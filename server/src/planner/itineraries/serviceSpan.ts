@@ -34,6 +34,8 @@ function getTimeOnNextDate(epochSeconds: number, hour: number, timeZone: string)
 
 /** Returns when the first practical trip after `startTime` leaves, if it is within three days. */
 export function findNextDepartureTime(context: RiderContext, ends: TripEnds, startTime: number) {
+  if (ends.access.length === 0 || ends.egress.length === 0) return undefined;
+
   const { timeZone, maxJourneySeconds } = context.network;
   const endTime = startTime + NEXT_DEPARTURE_HORIZON_SECONDS;
   let time = startTime;

@@ -1,4 +1,5 @@
 import type { Feed, Route } from '../../gtfs/feed.ts';
+import { getDistanceMeters } from '../../lib/coordinate.ts';
 import { getOrInsert, memoize } from '../collections.ts';
 import { DAY_SECONDS } from '../limits.ts';
 import type { Network } from '../network/network.ts';
@@ -10,6 +11,8 @@ import type { LotDeparture, LotRoute, PlannerLot, ServedStop } from '../types.ts
 import type { LotContext } from './lotLinks.ts';
 
 const MAX_DEPARTURE_COUNT = 6;
+/** A trip that stays this close to the lot is arriving there, not departing. */
+const MIN_RIDE_METERS = 1000;
 const routeNameCollator = new Intl.Collator('en', { numeric: true });
 
 /** Maps each feed to the routes that pick up at each node. */
@@ -54,9 +57,10 @@ export function listLotRoutes(context: LotContext, now: number): Map<string, Lot
   );
 }
 
-/** Returns each run that the timetable of `date` has at the lot, at the lot's nearest stop. */
-function listDepartures(context: LotContext, lot: PlannerLot, now: number, date: number) {
-  const timetable = context.getTimetable(date);
+/** Returns the runs from `startTime` in the timetable of `dayTime`, each at its nearest stop. */
+function listDepartures(context: LotContext, lot: PlannerLot, startTime: number, dayTime: number) {
+  const timetable = context.getTimetable(dayTime);
+  const { nodes } = context.network;
   const { offsets, lineIndexes, positions } = timetable.boardings;
   const walks = context.lotIndex
     .listWalks(context.walking, lot)
@@ -67,13 +71,13 @@ function listDepartures(context: LotContext, lot: PlannerLot, now: number, date:
     for (let index = offsets[node]; index < offsets[node + 1]; index++) {
       const line = timetable.lines[lineIndexes[index]];
       const position = positions[index];
-      const nearsEnd = line.nodes
+      const leavesArea = line.nodes
         .subarray(position + 1)
-        .every((laterNode) => walks.some((walk) => walk.node === laterNode));
-      if (nearsEnd) continue;
+        .some((laterNode) => getDistanceMeters(lot, nodes[laterNode].stop) > MIN_RIDE_METERS);
+      if (!leavesArea) continue;
 
-      const startTime = now - timetable.epochSeconds;
-      const firstRun = findEarliestRun(timetable, line, position, startTime, line.endRun);
+      const firstTime = startTime - timetable.epochSeconds;
+      const firstRun = findEarliestRun(timetable, line, position, firstTime, line.endRun);
       for (let run = firstRun; run < line.endRun; run++) {
         const time = timetable.epochSeconds + getDepartureTime(timetable, line, run, position);
         getOrInsert(departuresByRun, run, () => ({ run, node, time }));
