@@ -2,7 +2,7 @@ import { LRUCache } from 'lru-cache';
 
 import type { CalendarDate } from '../lib/calendar.ts';
 import type { StreetRouter } from '../streets/router.ts';
-import { createLazy } from './collections.ts';
+import { createLazy } from '../lib/collections.ts';
 import type { Network } from './network/network.ts';
 import { buildTimetable } from './timetable/buildTimetable.ts';
 import { getDate } from './timetable/serviceDays.ts';

@@ -1,4 +1,4 @@
-import { getOrInsert } from './collections.ts';
+import { getOrInsert } from '../lib/collections.ts';
 import { findCandidates, hasCandidate } from './itineraries/findCandidates.ts';
 import type { Itinerary, SearchAnchor } from './itineraries/itinerary.ts';
 import { selectItineraries } from './itineraries/selectItineraries.ts';

@@ -1,4 +1,4 @@
-import { findMinimum } from '../collections.ts';
+import { findMinimum } from '../../lib/collections.ts';
 import { MAX_OPTION_COUNT, MINUTE_SECONDS } from '../limits.ts';
 import {
   getEndOffset,

@@ -1,5 +1,5 @@
 import { addDays } from '../../lib/calendar.ts';
-import { findMinimum } from '../collections.ts';
+import { findMinimum } from '../../lib/collections.ts';
 import type { RiderContext } from '../context.ts';
 import {
   DAY_SECONDS,

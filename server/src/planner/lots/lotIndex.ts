@@ -1,6 +1,6 @@
 import type { Coordinate } from '../../lib/coordinate.ts';
 import type { StreetRouter, TravelCost } from '../../streets/router.ts';
-import { getOrInsert, memoize } from '../collections.ts';
+import { getOrInsert, memoize } from '../../lib/collections.ts';
 import { MAX_LOT_WALK_METERS } from '../limits.ts';
 import type { NodeWalk } from '../network/transfers.ts';
 import type { PlannerLot } from '../types.ts';

@@ -1,6 +1,6 @@
 import type { Feed, Route } from '../../gtfs/feed.ts';
 import { getDistanceMeters } from '../../lib/coordinate.ts';
-import { getOrInsert, memoize } from '../collections.ts';
+import { getOrInsert, memoize } from '../../lib/collections.ts';
 import { DAY_SECONDS } from '../limits.ts';
 import type { Network } from '../network/network.ts';
 import { canBoard } from '../network/patterns.ts';

@@ -1,5 +1,5 @@
 import type { Feed, Stop } from '../../gtfs/feed.ts';
-import { getOrInsert } from '../collections.ts';
+import { getOrInsert } from '../../lib/collections.ts';
 import { listRulesFrom, listRulesTo, type RuleScope } from './transferRules.ts';
 
 /**

@@ -1,5 +1,5 @@
 import { type Feed, NO_DROP_OFF, NO_PICKUP, type Trip } from '../../gtfs/feed.ts';
-import { getOrInsert } from '../collections.ts';
+import { getOrInsert } from '../../lib/collections.ts';
 
 /**
  * A sequence of nodes, with the distinct timings of the trips that follow it. A timing is

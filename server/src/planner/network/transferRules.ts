@@ -1,5 +1,5 @@
 import type { Feed, Stop, TransferRule } from '../../gtfs/feed.ts';
-import { findMinimum, groupBy, memoize } from '../collections.ts';
+import { findMinimum, groupBy, memoize } from '../../lib/collections.ts';
 
 /** What a rule of transfers.txt can name at one side of a transfer. Indexes refer to `feed`. */
 export interface RuleScope {

@@ -1,4 +1,4 @@
-import { memoize } from '../collections.ts';
+import { memoize } from '../../lib/collections.ts';
 import { MAX_DETOUR_SECONDS, MINUTE_SECONDS } from '../limits.ts';
 import type { Timetable } from '../timetable/timetable.ts';
 import type { IndexSet } from './IndexSet.ts';

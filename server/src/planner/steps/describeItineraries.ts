@@ -1,7 +1,7 @@
 import polylineCodec from '@googlemaps/polyline-codec';
 
 import { type Coordinate, getDistanceMeters } from '../../lib/coordinate.ts';
-import { getOrInsert } from '../collections.ts';
+import { getOrInsert } from '../../lib/collections.ts';
 import type { RiderContext } from '../context.ts';
 import {
   getArriveTime,

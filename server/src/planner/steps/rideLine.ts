@@ -1,5 +1,5 @@
 import type { Coordinate } from '../../lib/coordinate.ts';
-import { getOrInsert, memoize } from '../collections.ts';
+import { getOrInsert, memoize } from '../../lib/collections.ts';
 import type { StopNode } from '../network/nodes.ts';
 import type { RideLeg } from '../itineraries/itinerary.ts';
 import { getLine } from '../timetable/timetable.ts';

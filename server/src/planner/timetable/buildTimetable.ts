@@ -1,5 +1,5 @@
 import { addDays, type CalendarDate } from '../../lib/calendar.ts';
-import { groupBy } from '../collections.ts';
+import { groupBy } from '../../lib/collections.ts';
 import { DAY_SECONDS, MAX_WINDOW_SECONDS } from '../limits.ts';
 import type { Network } from '../network/network.ts';
 import type { TransferTable } from '../network/transfers.ts';

@@ -1,5 +1,5 @@
 import type { Feed, Trip } from '../../gtfs/feed.ts';
-import { findMinimum, getOrInsert, groupBy, memoize } from '../collections.ts';
+import { findMinimum, getOrInsert, groupBy, memoize } from '../../lib/collections.ts';
 import { MAX_BLOCK_LAYOVER_SECONDS, MAX_TRANSFER_WAIT_SECONDS } from '../limits.ts';
 import { getEndTime, type Run } from './runs.ts';
 

@@ -1,5 +1,5 @@
 import { NO_DROP_OFF, NO_PICKUP } from '../../gtfs/feed.ts';
-import { memoize } from '../collections.ts';
+import { memoize } from '../../lib/collections.ts';
 import { reverseTransferTable } from '../network/transfers.ts';
 import { buildBoardingTable } from './boardings.ts';
 import { getLine, type Line, type Timetable } from './timetable.ts';
