@@ -3,6 +3,8 @@ module.exports = {
   plugins: [
     // Zod uses `export * as`, which the preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
+    // The FormatJS polyfills use static class blocks.
+    '@babel/plugin-transform-class-static-block',
     // Must be last.
     'react-native-worklets/plugin',
   ],

@@ -13,6 +13,8 @@ const UNCOMPILED_PACKAGES = [
   'react-redux',
   'immer',
   'uuid',
+  'supercluster',
+  'kdbush',
   'msw',
   '@mswjs',
   '@open-draft',

@@ -9,7 +9,7 @@ import type { LabeledAction } from './Notice';
 import { Text } from './Text';
 
 interface EmptyStateProps {
-  illustration: IllustrationName;
+  illustration?: IllustrationName;
   title: string;
   message?: string;
   action?: LabeledAction;
@@ -29,7 +29,7 @@ export function EmptyState({
   useAnnouncement(title);
   return (
     <FadeInView style={[styles.container, style]}>
-      <Illustration name={illustration} />
+      {illustration && <Illustration name={illustration} />}
       <View style={styles.labels}>
         <Text role="heading" variant="sheetTitle" isCentered>
           {title}

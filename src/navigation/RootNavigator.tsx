@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { LotDetailScreen } from '../screens/lots/detail/LotDetailScreen';
 import { MapPickerScreen } from '../screens/places/MapPickerScreen';
 import { PlaceSearchScreen } from '../screens/places/PlaceSearchScreen';
 import { useServices } from '../services/ServicesContext';
@@ -25,6 +26,7 @@ export function RootNavigator() {
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : undefined }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="LotDetail" component={LotDetailScreen} />
         <Stack.Screen name="PlaceSearch" component={PlaceSearchScreen} />
         <Stack.Screen name="MapPicker" component={MapPickerScreen} />
       </Stack.Navigator>

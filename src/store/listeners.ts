@@ -1,5 +1,6 @@
 import { programResource } from './cache/resources';
-import { isSyncTrigger } from './lifecycle';
+import { appForegrounded, isSyncTrigger } from './lifecycle';
+import { locateDevice } from './location';
 import type { StartAppListening } from './store';
 
 function registerProgramListener(startListening: StartAppListening) {
@@ -9,6 +10,20 @@ function registerProgramListener(startListening: StartAppListening) {
   });
 }
 
+/** The rider may have moved, or changed the permission in Settings. */
+function registerLocationListener(startListening: StartAppListening) {
+  startListening({
+    actionCreator: appForegrounded,
+    effect: (_action, { dispatch, getState }) => {
+      // Android's permission prompt also sends the app to the background and back.
+      if (!getState().location.isLocating) {
+        dispatch(locateDevice({ canPrompt: false }));
+      }
+    },
+  });
+}
+
 export function registerListeners(startListening: StartAppListening) {
   registerProgramListener(startListening);
+  registerLocationListener(startListening);
 }

@@ -1,10 +1,12 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import type { Coordinate } from '../lib/coordinate';
+import { type Coordinate, getDistanceMeters } from '../lib/coordinate';
 import type { LocationResult } from '../services/location';
 import { createAppAsyncThunk } from './createAppAsyncThunk';
 
 export const LOCATION_TIMEOUT_MS = 10_000;
+/** A smaller change is GPS noise, which would only move the map and sort the lots again. */
+const MIN_MOVEMENT_METERS = 25;
 
 export interface LocationState {
   /** The result of the latest attempt, or `pending` before the first one ends. */
@@ -15,6 +17,10 @@ export interface LocationState {
 }
 
 const initialState: LocationState = { status: 'pending', coordinate: null, isLocating: false };
+
+function hasMoved(previous: Coordinate | null, current: Coordinate): boolean {
+  return !previous || getDistanceMeters(previous, current) >= MIN_MOVEMENT_METERS;
+}
 
 /** With `canPrompt`, asks for permission if the system still shows its prompt. */
 export const locateDevice = createAppAsyncThunk(
@@ -44,7 +50,9 @@ export const locationSlice = createSlice({
         state.isLocating = false;
         state.status = payload.status;
         if (payload.status === 'found') {
-          state.coordinate = payload.coordinate;
+          if (hasMoved(state.coordinate, payload.coordinate)) {
+            state.coordinate = payload.coordinate;
+          }
         } else if (payload.status === 'denied') {
           state.coordinate = null;
         }

@@ -13,6 +13,7 @@ import {
 import { devicePersistence, deviceSlice } from './device';
 import { lifecycleSlice } from './lifecycle';
 import { locationSlice } from './location';
+import { lotsSlice } from './lots';
 import { type PersistenceOptions, persistSlice } from './persistence';
 import { savedPlacesPersistence, savedPlacesSlice } from './places';
 import { settingsPersistence, settingsSlice } from './settings';
@@ -37,6 +38,7 @@ export function createRootReducer(storage: KeyValueStorage) {
     device: persist(deviceSlice, devicePersistence),
     lifecycle: lifecycleSlice.reducer,
     location: locationSlice.reducer,
+    lots: lotsSlice.reducer,
     savedPlaces: persist(savedPlacesSlice, savedPlacesPersistence),
     settings: persist(settingsSlice, settingsPersistence),
   });

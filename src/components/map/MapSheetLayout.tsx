@@ -34,10 +34,13 @@ interface MapSheetLayoutProps {
   map: Omit<ThemedMapProps, 'padding' | 'cameraResetKey'>;
   /** Floats at the top, inside the gutter. The camera keeps its content below it. */
   topOverlay?: ReactNode;
+  /** Floats in the top left corner. The expanded sheet stops below it. */
+  backButton?: ReactNode;
   /** One floating `IconButton` that follows the sheet's top right corner. */
   mapButton?: ReactNode;
   /** The share of the layout's height that the sheet covers in the `half` position. */
   halfHeightRatio?: number;
+  minHalfHeight?: number;
   collapsedHeight?: number;
   initialPosition?: SheetPosition;
   /** The sheet's content. Scroll it with `SheetList` or `BottomSheetScrollView`. */
@@ -67,7 +70,9 @@ export function MapSheetLayout({
   map,
   topOverlay,
   mapButton,
+  backButton,
   halfHeightRatio = 0.47,
+  minHalfHeight = 0,
   collapsedHeight = COLLAPSED_SHEET_HEIGHT,
   initialPosition = 'half',
   children,
@@ -80,9 +85,12 @@ export function MapSheetLayout({
   const [overlayHeight, setOverlayHeight] = useState(0);
   const [position, setPosition] = useState(initialPosition);
 
-  const expandedHeight = height - insets.top;
+  const overlayTop = insets.top + spacing.sm;
+  const expandedHeight =
+    height - (backButton ? overlayTop + sizes.touchTarget + spacing.sm : insets.top);
   const halfHeight = Math.max(
     Math.round(height * halfHeightRatio),
+    minHalfHeight,
     collapsedHeight + MIN_SNAP_DISTANCE,
   );
   const snapPoints = useMemo(
@@ -90,7 +98,6 @@ export function MapSheetLayout({
     [collapsedHeight, halfHeight, expandedHeight],
   );
 
-  const overlayTop = insets.top + spacing.sm;
   const paddingTop = overlayTop + overlayHeight;
   // The expanded sheet hides the map, which keeps the camera of the half position meanwhile.
   const paddingBottom = position === 'collapsed' ? collapsedHeight : halfHeight;
@@ -125,6 +132,7 @@ export function MapSheetLayout({
       >
         {topOverlay}
       </View>
+      {backButton && <View style={[styles.backButton, { top: overlayTop }]}>{backButton}</View>}
       <SheetPositionContext value={position}>
         <BottomSheet
           {...commonSheetProps}
@@ -152,5 +160,6 @@ const styles = StyleSheet.create({
     right: spacing.gutter,
     pointerEvents: 'box-none',
   },
+  backButton: { position: 'absolute', left: spacing.gutter },
   mapButton: { position: 'absolute', top: 0, right: spacing.gutter },
 });

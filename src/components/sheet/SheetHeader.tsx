@@ -32,6 +32,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     paddingHorizontal: spacing.gutter,
     paddingTop: 2,
-    paddingBottom: 10,
+    paddingBottom: spacing.sm,
   },
 });

@@ -1,12 +1,29 @@
-import { useTranslation } from 'react-i18next';
+import { useCallback, useEffect } from 'react';
 
-import { Screen, TabHeader } from '../../components';
+import { useCachedResource } from '../../hooks/useCachedResource';
+import type { TabScreenProps } from '../../navigation/routes';
+import { lotsResource } from '../../store/cache/resources';
+import { useAppDispatch } from '../../store/hooks';
+import { locateDevice } from '../../store/location';
+import { LotsSheet } from './list/LotsSheet';
+import { LotsMap } from './map/LotsMap';
 
-export function LotsScreen() {
-  const { t } = useTranslation();
+export function LotsScreen({ navigation }: TabScreenProps<'Lots'>) {
+  const dispatch = useAppDispatch();
+  const lots = useCachedResource(lotsResource);
+
+  useEffect(() => {
+    dispatch(locateDevice({ canPrompt: true }));
+  }, [dispatch]);
+
+  const openLot = useCallback(
+    (lotId: string) => navigation.navigate('LotDetail', { lotId }),
+    [navigation],
+  );
+
   return (
-    <Screen>
-      <TabHeader title={t('lots.title')} />
-    </Screen>
+    <LotsMap onOpenLot={openLot}>
+      <LotsSheet lots={lots} onOpenLot={openLot} />
+    </LotsMap>
   );
 }

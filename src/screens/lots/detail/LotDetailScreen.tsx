@@ -1,0 +1,111 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  BackButton,
+  EmptyState,
+  FailureState,
+  MapSheetLayout,
+  RowSkeleton,
+} from '../../../components';
+import type { RootScreenProps } from '../../../navigation/routes';
+import { createThemedStyles, spacing } from '../../../theme';
+import { createLotMarker } from '../map/markers';
+import { useToday } from '../useClosure';
+import { AmenityTiles } from './AmenityTiles';
+import { Departures } from './Departures';
+import { LotActions } from './LotActions';
+import { LotNotes } from './LotNotes';
+import { LotSummary } from './LotSummary';
+import { useLotDetail } from './useLotDetail';
+
+const LOT_ZOOM = 15;
+const HALF_HEIGHT_RATIO = 0.69;
+/** Above this text size, a fixed footer would cover most of the sheet. */
+const MAX_FOOTER_FONT_SCALE = 1.3;
+
+export function LotDetailScreen({ navigation, route }: RootScreenProps<'LotDetail'>) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const today = useToday();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
+  const hasFooter = useWindowDimensions().fontScale <= MAX_FOOTER_FONT_SCALE;
+  const { lot, departures, failure, isRemoved, retry } = useLotDetail(route.params.lotId);
+
+  const { lat, lng } = lot ?? {};
+  const cameraTarget = useMemo(
+    () =>
+      lat === undefined || lng === undefined ? undefined : { center: { lat, lng }, zoom: LOT_ZOOM },
+    [lat, lng],
+  );
+
+  function renderContent() {
+    if (lot) {
+      return (
+        <>
+          <LotSummary lot={lot} />
+          <AmenityTiles lot={lot} />
+          <Departures lot={lot} departures={departures} failure={failure} onRetry={retry} />
+          <LotNotes lot={lot} />
+          {!hasFooter && (
+            <View style={[styles.inlineActions, { paddingBottom }]}>
+              <LotActions lot={lot} isStacked />
+            </View>
+          )}
+        </>
+      );
+    }
+    if (isRemoved) {
+      return (
+        <EmptyState
+          illustration="parking"
+          title={t('lots.detail.removed.title')}
+          message={t('lots.detail.removed.message')}
+          action={{ label: t('lots.detail.removed.action'), onPress: () => navigation.goBack() }}
+        />
+      );
+    }
+    return failure ? (
+      <FailureState failure={failure} onRetry={retry} />
+    ) : (
+      <RowSkeleton accessibilityLabel={t('lots.detail.loading')} rowCount={4} />
+    );
+  }
+
+  return (
+    <View style={styles.screen}>
+      <MapSheetLayout
+        map={{
+          accessibilityLabel: t('lots.detail.map'),
+          cameraTarget,
+          markers: lot ? [createLotMarker(lot, today, true)] : [],
+        }}
+        halfHeightRatio={HALF_HEIGHT_RATIO}
+        backButton={<BackButton isFloating />}
+      >
+        <BottomSheetScrollView contentContainerStyle={styles.content}>
+          {renderContent()}
+        </BottomSheetScrollView>
+      </MapSheetLayout>
+      {lot && hasFooter && (
+        <View style={[styles.footer, { paddingBottom }]}>
+          <LotActions lot={lot} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1 },
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
+  inlineActions: { marginTop: spacing.lg },
+  footer: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+    backgroundColor: colors.sheet,
+  },
+}));

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card, Icon, IconButton, Text, Touchable } from '../../../components';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { searchedPlaceCleared } from '../../../store/lots';
+import { sizes, spacing } from '../../../theme';
+
+export function LotSearchBar() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const place = useAppSelector((state) => state.lots.searchedPlace?.label);
+
+  return (
+    <Card isFloating style={styles.bar}>
+      <Touchable
+        accessibilityLabel={place ? t('lots.searchedPlace', { place }) : t('lots.search')}
+        onPress={() => navigation.navigate('PlaceSearch', { purpose: 'lots' })}
+        style={styles.field}
+      >
+        <Icon name="magnify" size={24} />
+        <Text
+          variant="input"
+          color={place ? 'text' : 'textMuted'}
+          weight={place ? 'semiBold' : 'medium'}
+          numberOfLines={1}
+          style={styles.label}
+        >
+          {place ?? t('lots.search')}
+        </Text>
+      </Touchable>
+      {place ? (
+        <IconButton
+          icon="close-circle"
+          iconSize={20}
+          color="textMuted"
+          accessibilityLabel={t('lots.clearPlace')}
+          onPress={() => dispatch(searchedPlaceCleared())}
+        />
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', padding: 2, paddingRight: 7 },
+  field: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: 10,
+    paddingRight: spacing.xs,
+  },
+  label: { flex: 1 },
+});
