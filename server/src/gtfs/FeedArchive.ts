@@ -17,9 +17,12 @@ const REQUIRED_TABLE_NAMES = [
 ];
 
 function toInputFileError(error: unknown, fileName: string, cause: string): InputFileError {
-  return error instanceof InputFileError
-    ? error
-    : new InputFileError(fileName, `${cause} (${(error as Error).message}).`);
+  if (error instanceof InputFileError) {
+    return error;
+  }
+  const fileError = new InputFileError(fileName, `${cause} (${(error as Error).message}).`);
+  fileError.cause = error;
+  return fileError;
 }
 
 /** Returns the entries of the one directory that holds a feed, by lower-case file name. */

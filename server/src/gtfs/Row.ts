@@ -14,11 +14,18 @@ export interface Column {
   index: number;
 }
 
+/** The CSV parser does not unquote a field whose opening quotation mark follows padding. */
+export function cleanField(field: string): string {
+  const text = field.trim();
+  return field[0] === ' ' ? text.replace(/^"(.*)"$/, '$1') : text;
+}
+
 /** The current row of a table. One instance is reused, because a table has millions of rows. */
 export class Row {
   readonly fileName: string;
   fields: string[] = [];
   lineNumber = 0;
+  private lastTime = { text: '', seconds: 0 };
   private readonly secondsByTime = new Map<string, number>();
 
   constructor(fileName: string) {
@@ -27,7 +34,7 @@ export class Row {
 
   /** Returns the trimmed field, which is empty if the column or the field is absent. */
   getText(column: Column): string {
-    return column.index < 0 ? '' : (this.fields[column.index] ?? '').trim();
+    return column.index < 0 ? '' : cleanField(this.fields[column.index] ?? '');
   }
 
   getRequiredText(column: Column): string {
@@ -65,7 +72,9 @@ export class Row {
   /** Returns seconds from the start of the service day. */
   getTime(column: Column): number {
     const text = this.getRequiredText(column);
-    let seconds = this.secondsByTime.get(text);
+    // A departure time usually repeats the arrival time before it.
+    let seconds =
+      text === this.lastTime.text ? this.lastTime.seconds : this.secondsByTime.get(text);
     if (seconds === undefined) {
       const match = /^(\d{1,3}):([0-5]\d)(?::([0-5]\d))?$/.exec(text);
       if (!match || Number(match[1]) >= MAX_TIME_HOURS) {
@@ -77,6 +86,7 @@ export class Row {
       seconds = Number(match[1]) * 3600 + Number(match[2]) * 60 + Number(match[3] ?? 0);
       this.secondsByTime.set(text, seconds);
     }
+    this.lastTime = { text, seconds };
     return seconds;
   }
 

@@ -5,7 +5,7 @@ const INITIALISMS = new Set(
 /** Abbreviations that would otherwise pass for initialisms, because they cannot be pronounced. */
 const ABBREVIATIONS = new Set(
   `BLDG BLVD CNTR CT CTR DR FT FWY HTS HWY JCT JD JR LN MT MTN PK PKWY PKY PL PLZ PT RD RT RTE SQ ST
-  STN TPK TPKE TRL XING`.split(/\s+/),
+  HGTS MKT RDG STN TPK TPKE TRL XING`.split(/\s+/),
 );
 const PRONOUNCEABLE_START =
   /^(?:[AEIOU]|(?:\p{L}|[BCFGPS]L|[BCDFGPTW]R|[CGKPRSTW]H|S[CKMNPQTW]|[DT]W|KN|SCH|S[CPT]R|SPL|[CST]HR)[AEIOUY])/u;

@@ -1,10 +1,10 @@
-import type { Readable } from 'node:stream';
+import { Readable } from 'node:stream';
 
 import Papa from 'papaparse';
 
 import { InputFileError } from '../lib/InputFileError.ts';
 import { MAX_LINE_LENGTH, TABLE_LIMITS, type TableLimits } from './limits.ts';
-import { type Column, Row } from './Row.ts';
+import { cleanField, type Column, Row } from './Row.ts';
 
 export interface Table<ColumnName extends string> {
   name: string;
@@ -19,7 +19,7 @@ export type RowHandler<ColumnName extends string> = (
 ) => void;
 
 function matchColumns<ColumnName extends string>(header: Row, table: Table<ColumnName>) {
-  const names = header.fields.map((field) => field.trim().toLowerCase());
+  const names = header.fields.map((field) => cleanField(field).toLowerCase());
   const missingNames = table.requiredColumns.filter((name) => !names.includes(name));
   if (missingNames.length > 0) {
     throw header.createError(`the header has no column named ${missingNames.join(' or ')}.`);
@@ -77,10 +77,17 @@ export function parseTable<ColumnName extends string>(
     }
   }
 
+  async function* readText() {
+    for await (const text of stream.setEncoding('utf8')) {
+      receivedLength += text.length;
+      yield text;
+    }
+    // The parser accepts a CR after a closing quotation mark only if a LF follows.
+    yield '\n';
+  }
+
   return new Promise((resolve, reject) => {
-    stream.setEncoding('utf8');
-    stream.on('data', (text: string) => (receivedLength += text.length));
-    Papa.parse<string[]>(stream, {
+    Papa.parse<string[]>(Readable.from(readText()).on('error', reject), {
       delimiter: ',',
       // Trimming a field removes the CR of a CRLF, so a file may mix both line endings.
       newline: '\n',

@@ -21,7 +21,7 @@ function formatWarning(warning: string): string {
 export function formatImportSummary({ files, lots }: RegionImportResult): string {
   const lines = files.flatMap(({ file: { fileName, report }, isChanged }) => {
     const facts = report.counts.map(
-      ({ name, count }) => `${formatCount(count)} ${COUNT_LABELS[name]}`,
+      ({ name, count }) => `${COUNT_LABELS[name]}: ${formatCount(count)}`,
     );
     if (report.schedule) {
       facts.push(
