@@ -58,7 +58,7 @@ export function LocationCard() {
         </Typography>
         <PlaceSearch onSelect={selectPlace} />
       </Box>
-      <MapView label="Map for placing the pin" height={400}>
+      <MapView label="Map for placing the pin" height={460}>
         <DraggablePin lat={lat} lng={lng} onMove={movePin} />
       </MapView>
       <Stack direction="row" sx={{ gap: 1.5, px: 2.5, pt: 2 }}>

@@ -20,14 +20,19 @@ function validateSpaces(spaces: number | null): string | undefined {
 }
 
 function getTextProps(source: 'name' | 'intersection' | 'bikeNotes' | 'notes') {
-  return { source, label: LOT_FIELD_LABELS[source], limit: LOT_TEXT_MAX_LENGTHS[source] };
+  return {
+    source,
+    label: LOT_FIELD_LABELS[source],
+    limit: LOT_TEXT_MAX_LENGTHS[source],
+    sx: { mb: 1.5 },
+  };
 }
 
 function AmenityInput({ source }: { source: 'lighted' | 'bikeRacks' | 'bikeLockers' }) {
   const { field } = useInput({ source, format: (value) => value ?? null });
   const label = LOT_FIELD_LABELS[source];
   return (
-    <Stack direction="row" sx={{ alignItems: 'center', justifyContent: 'space-between', mb: 1.25 }}>
+    <Stack direction="row" sx={{ alignItems: 'center', justifyContent: 'space-between', mb: 1.5 }}>
       <Typography sx={{ fontWeight: 600 }}>{label}</Typography>
       <YesNoToggle label={label} value={field.value} onChange={field.onChange} />
     </Stack>

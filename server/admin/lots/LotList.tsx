@@ -14,7 +14,7 @@ import { LotStatusChip, STATUS_CHOICES } from './lotStatus.tsx';
 type Lot = Schemas['AdminLot'];
 
 const FILTERS = [
-  <SearchInput key="q" source="q" placeholder="Search names and streets" alwaysOn />,
+  <SearchInput key="q" source="q" placeholder="Name or street" alwaysOn />,
   <SelectInput
     key="status"
     source="status"

@@ -1,4 +1,5 @@
 import { InputFileError } from '../lib/InputFileError.ts';
+import { MAX_FILE_BYTES } from '../region/files/regionFile.ts';
 import { collapseWhitespace } from '../tabular/cells.ts';
 import { createColumnNamePredicate } from '../tabular/columnNames.ts';
 import { createCoordinateReader } from '../tabular/coordinates.ts';
@@ -11,7 +12,7 @@ import { AddressDataBuilder } from './AddressDataBuilder.ts';
 import { SkippedRows } from './SkippedRows.ts';
 
 export const ADDRESS_FILE_LIMITS: TableLimits = {
-  maxBytes: 400 * MEGABYTE,
+  maxBytes: MAX_FILE_BYTES,
   maxUnzippedBytes: 200 * MEGABYTE,
   maxRowCount: 3_000_000,
 };

@@ -33,7 +33,7 @@ export function ClosureDialog({ draft, onClose }: { draft: ClosureDraft; onClose
       <Form record={draft} onSubmit={submit} noValidate>
         <DialogTitle>{draft.id ? 'Edit closure' : 'Add closure'}</DialogTitle>
         <DialogContent sx={{ pt: 0, pb: 1 }}>
-          <Stack direction="row" sx={{ gap: 2, pt: 1 }}>
+          <Stack direction="row" sx={{ gap: 2, py: 1 }}>
             <DateInput source="startDate" label="First day closed" validate={required()} />
             <DateInput source="endDate" label="Last day closed" validate={required()} />
           </Stack>

@@ -76,7 +76,7 @@ export function ColumnMatchCard(props: ColumnMatchCardProps) {
         sx={{
           display: 'grid',
           gridTemplateColumns: 'repeat(auto-fill, minmax(280px, 1fr))',
-          gap: '8px 24px',
+          gap: '12px 24px',
         }}
       >
         {IMPORT_FIELDS.map((field) => (

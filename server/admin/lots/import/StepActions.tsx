@@ -1,4 +1,4 @@
-import { Button, Card, Typography } from '@mui/material';
+import { Button, Stack, Typography } from '@mui/material';
 import type { ReactNode } from 'react';
 
 interface StepActionsProps {
@@ -8,28 +8,16 @@ interface StepActionsProps {
   children: ReactNode;
 }
 
-/** Stays in view below a long step. */
 export function StepActions({ fileName, onBack, children }: StepActionsProps) {
   return (
-    <Card
-      sx={{
-        position: 'sticky',
-        bottom: 16,
-        zIndex: 2,
-        display: 'flex',
-        alignItems: 'center',
-        gap: 2,
-        mt: 3,
-        px: 2,
-        py: 1.5,
-        boxShadow: 3,
-      }}
-    >
-      <Button onClick={onBack}>Back</Button>
+    <Stack direction="row" sx={{ alignItems: 'center', gap: 2, mt: 3 }}>
+      <Button variant="outlined" onClick={onBack}>
+        Back
+      </Button>
       <Typography color="textSecondary" noWrap sx={{ flex: 1, textAlign: 'right' }}>
         {fileName}
       </Typography>
       {children}
-    </Card>
+    </Stack>
   );
 }

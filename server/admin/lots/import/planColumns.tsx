@@ -1,6 +1,6 @@
 import { Box, Typography } from '@mui/material';
 
-import { LOT_FIELD_LABELS } from '../../../src/lots/lotFields.ts';
+import { LOT_FIELD_LABELS, LOT_FIELDS } from '../../../src/lots/lotFields.ts';
 import { formatLotValue } from '../formatLotValue.ts';
 import { LotNameText, LotValueText } from '../LotCells.tsx';
 import type { ImportPlan } from './importRequests.ts';
@@ -23,14 +23,14 @@ export const ADDED_COLUMNS = {
 
 export const CHANGED_COLUMNS = {
   Lot: ({ lot }: ChangedRow) => <LotNameText {...lot} />,
-  Changes: ({ changes }: ChangedRow) =>
-    changes.map(({ field, from, to }) => (
+  Changes: ({ lot, previousValues }: ChangedRow) =>
+    LOT_FIELDS.filter((field) => field in previousValues).map((field) => (
       <Typography key={field} variant="body2" sx={{ maxWidth: 560, overflowWrap: 'anywhere' }}>
         {LOT_FIELD_LABELS[field]}:{' '}
         <Box component="del" sx={{ color: 'text.secondary' }}>
-          {formatLotValue(from)}
+          {formatLotValue(previousValues[field] ?? null)}
         </Box>{' '}
-        → <strong>{formatLotValue(to)}</strong>
+        → <strong>{formatLotValue(lot[field])}</strong>
       </Typography>
     )),
 };

@@ -11,8 +11,8 @@ export const MAP_COLORS = {
   },
   dark: {
     land: '#131C2D',
-    water: '#0A2240',
-    park: '#163528',
+    water: '#16406B',
+    park: '#16322B',
     highway: '#46597A',
     major: '#354666',
     minor: '#273650',

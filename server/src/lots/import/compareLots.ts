@@ -2,7 +2,7 @@ import { getDistanceMeters } from '../../lib/coordinate.ts';
 import { quoteCell } from '../../tabular/cells.ts';
 import { createLotId } from '../createLotId.ts';
 import { LOT_FIELDS, NEW_LOT_DEFAULTS, roundDegrees } from '../lotFields.ts';
-import type { StoredLot } from '../lotValues.ts';
+import type { LotValues, StoredLot } from '../lotValues.ts';
 import { matchLots } from './matchLots.ts';
 import type { FileLot } from './parseLotRow.ts';
 import type { LotImportPlan } from './schemas.ts';
@@ -33,9 +33,9 @@ export function compareLots(
     if (cause) {
       comparison.rejected.push({ rowNumber, name: values.name, causes: [cause] });
     } else if (storedLot) {
-      const changes = listChanges(storedLot, values);
-      if (changes.length > 0) {
-        comparison.changed.push({ rowNumber, lot: { ...storedLot, ...values }, changes });
+      const previousValues = getReplacedValues(storedLot, values);
+      if (Object.keys(previousValues).length > 0) {
+        comparison.changed.push({ rowNumber, lot: { ...storedLot, ...values }, previousValues });
       } else {
         comparison.unchangedCount += 1;
       }
@@ -72,14 +72,12 @@ function findIdConflict({ id, values }: FileLot, storedLot: StoredLot): string |
     : undefined;
 }
 
-function listChanges(storedLot: StoredLot, values: FileLot['values']) {
+function getReplacedValues(storedLot: StoredLot, values: FileLot['values']): Partial<LotValues> {
   const current = {
     ...storedLot,
     lat: roundDegrees(storedLot.lat),
     lng: roundDegrees(storedLot.lng),
   };
-  return LOT_FIELDS.flatMap((field) => {
-    const [from, to] = [current[field], values[field]];
-    return to === undefined || to === from ? [] : { field, from, to };
-  });
+  const fields = LOT_FIELDS.filter((field) => field in values && values[field] !== current[field]);
+  return Object.fromEntries(fields.map((field) => [field, current[field]]));
 }

@@ -1,6 +1,5 @@
 import { z } from '@hono/zod-openapi';
 
-import { LOT_FIELDS } from '../lotFields.ts';
 import { lotValuesSchema } from '../lotValues.ts';
 import { IMPORT_FIELDS, YES_NO_FIELDS } from './importFields.ts';
 
@@ -20,7 +19,6 @@ export const lotMappingSchema = z.object({
   yesNoMeanings: z.array(yesNoMeaningSchema).max(1000).optional(),
 });
 
-const fieldValueSchema = z.union([z.string().nullable(), z.number(), z.boolean()]);
 const plannedLotSchema = z.object({
   rowNumber: z.int(),
   lot: lotValuesSchema.extend({ id: z.string() }),
@@ -38,9 +36,7 @@ export const lotImportPlanSchema = z
     added: z.array(plannedLotSchema),
     changed: z.array(
       plannedLotSchema.extend({
-        changes: z.array(
-          z.object({ field: z.enum(LOT_FIELDS), from: fieldValueSchema, to: fieldValueSchema }),
-        ),
+        previousValues: lotValuesSchema.partial().describe('Of the fields that change.'),
       }),
     ),
     rejected: z.array(
