@@ -1,5 +1,5 @@
 import { getDistanceMeters, type Coordinate } from '../../lib/coordinate.ts';
-import { findMinimum } from '../../planner/collections.ts';
+import { findMinimum } from '../../lib/collections.ts';
 import { BoxIndex } from '../../streets/BoxIndex.ts';
 import { getBounds, getBoundsAround, projectPoint } from '../../streets/geometry.ts';
 import { PointIndex } from '../../streets/PointIndex.ts';

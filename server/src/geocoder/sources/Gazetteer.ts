@@ -1,7 +1,7 @@
 import type { AddressData } from '../../addresses/addressData.ts';
 import { formatName } from '../../gtfs/formatName.ts';
 import { getDistanceMeters, type Coordinate } from '../../lib/coordinate.ts';
-import { findMinimum } from '../../planner/collections.ts';
+import { findMinimum } from '../../lib/collections.ts';
 import { PointIndex } from '../../streets/PointIndex.ts';
 import type { StreetData } from '../../streets/streetData.ts';
 import type { Place } from '../contract.ts';

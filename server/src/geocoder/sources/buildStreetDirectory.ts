@@ -1,6 +1,6 @@
 import type { AddressData } from '../../addresses/addressData.ts';
 import { getDistanceMeters, type Coordinate } from '../../lib/coordinate.ts';
-import { findMinimum, getOrInsert } from '../../planner/collections.ts';
+import { findMinimum, getOrInsert } from '../../lib/collections.ts';
 import { getCentroid, getPoint } from '../../streets/geometry.ts';
 import type { StreetData } from '../../streets/streetData.ts';
 import { getBaseKey, type StreetName } from '../text/parseStreetName.ts';

@@ -1,5 +1,5 @@
 import type { Coordinate } from '../../lib/coordinate.ts';
-import { groupBy } from '../../planner/collections.ts';
+import { groupBy } from '../../lib/collections.ts';
 
 /** About 1.5 km. Items that are nearer to each other than this are always in one group. */
 const CELL_DEGREES = 0.015;

@@ -1,5 +1,5 @@
 import { getDistanceMeters } from '../../lib/coordinate.ts';
-import { getOrInsert } from '../../planner/collections.ts';
+import { getOrInsert } from '../../lib/collections.ts';
 import { PointIndex } from '../../streets/PointIndex.ts';
 import type { Place } from '../contract.ts';
 import type { GeocoderLot, GeocoderStop } from '../geocoder.ts';

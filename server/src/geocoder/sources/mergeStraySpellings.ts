@@ -1,4 +1,4 @@
-import { groupBy } from '../../planner/collections.ts';
+import { groupBy } from '../../lib/collections.ts';
 import { PointIndex } from '../../streets/PointIndex.ts';
 import { getBaseKey } from '../text/parseStreetName.ts';
 import { Vocabulary } from '../text/Vocabulary.ts';
