@@ -37,6 +37,13 @@ body > div[style*='safe-area-inset'] {
   padding-bottom: calc(var(--phone-margin-bottom) + var(--bottom-inset)) !important;
 }
 
+/* On a phone, a covered screen keeps its layout, and with it the position of its sheet and map. */
+#phone div[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+  opacity: 0;
+}
+
 /* The system text size. react-native-web marks the root of every text with dir="auto". */
 [dir='auto']:not([style*='MaterialDesignIcons']) {
   zoom: var(--font-scale);

@@ -23,7 +23,7 @@ export function RootNavigator() {
   return (
     <NavigationContainer theme={navigationTheme} onReady={() => splash.hide()}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : undefined }}
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : undefined }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="LotDetail" component={LotDetailScreen} />

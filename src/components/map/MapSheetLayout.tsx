@@ -116,10 +116,7 @@ export function MapSheetLayout({
   }));
 
   return (
-    <View
-      style={styles.layout}
-      onLayout={(event) => setHeight(event.nativeEvent.layout.height || height)}
-    >
+    <View style={styles.layout} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
       <View style={StyleSheet.absoluteFill}>
         <ThemedMap {...map} padding={padding} cameraResetKey={`${paddingTop},${halfHeight}`} />
       </View>
