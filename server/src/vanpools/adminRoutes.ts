@@ -25,7 +25,7 @@ function describeChange(verb: string, opening: VanpoolOpening): AuditedChange {
 
 function getEditVerb(previousOpening: VanpoolOpening, opening: VanpoolOpening): string {
   if (opening.isFilled !== previousOpening.isFilled) {
-    return opening.isFilled ? 'Marked as filled' : 'Reopened';
+    return opening.isFilled ? 'Filled' : 'Reopened';
   }
   return opening.expiresAt > previousOpening.expiresAt ? 'Extended' : 'Edited';
 }
