@@ -77,7 +77,7 @@ test('an import that is killed while storing a file is completed by the next', a
       and database = (select oid from pg_database where datname = current_database())`)
     ).rowCount;
   const killedRun = runCommand();
-  await expect.poll(countWaiters, { timeout: 30_000 }).toBe(1);
+  await expect.poll(countWaiters).toBe(1);
   killedRun.child.kill('SIGKILL');
   await expect(killedRun).rejects.toMatchObject({ signal: 'SIGKILL' });
   await blocker.end();

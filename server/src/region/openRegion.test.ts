@@ -10,8 +10,6 @@ import { regionFileChunks } from './tables.ts';
 import { loadRegionFile } from './testing/loadRegion.ts';
 import { createAddresses, createSchedule, LOTS_CSV } from './testing/regionFiles.ts';
 
-const POLL_OPTIONS = { timeout: 30_000 };
-
 async function findRouteName({ client }: TestApp, date = '2027-01-13') {
   const time = encodeURIComponent(`${date}T07:45:00-05:00`);
   const { body } = await client.get(`/trip?from=39,-78&to=39.04,-78&mode=depart&time=${time}`);
@@ -67,7 +65,7 @@ test('a second server loads an activated file without a restart', async () => {
 
   await loadRegionFile(first.dependencies, await createSchedule('10'));
 
-  await expect.poll(() => findRouteName(second), POLL_OPTIONS).toBe('10');
+  await expect.poll(() => findRouteName(second)).toBe('10');
 });
 
 test('every query during a reload is answered from the old or the new schedule', async () => {
@@ -126,7 +124,7 @@ test('a new lot reaches the geocoder', async () => {
   await importLotFile(dependencies, Buffer.from(LOTS_CSV), 'lots.csv');
 
   await expect
-    .poll(() => dependencies.region.searchPlaces('Ash Lot'), POLL_OPTIONS)
+    .poll(() => dependencies.region.searchPlaces('Ash Lot'))
     .toContainEqual(expect.objectContaining({ lotId: 'ash' }));
 });
 

@@ -3,11 +3,10 @@ import PQueue from 'p-queue';
 import { Piscina } from 'piscina';
 
 import { InputFileError } from '../../lib/InputFileError.ts';
-import { locateWorker } from '../workers/locateWorker.ts';
+import { getThreadOptions, MAX_HEAP_MEGABYTES } from '../workers/getThreadOptions.ts';
 import type { ParsedFile, ParserResult } from '../workers/parserWorker.ts';
 import { REGION_FILE_KINDS, type RegionFileInput, type RegionFileKind } from './regionFile.ts';
 
-const MAX_HEAP_MEGABYTES = 2048;
 /** Long enough for staff to read the report of an upload and activate it. */
 const RETENTION_MS = 30 * 60_000;
 
@@ -20,12 +19,9 @@ interface FileKey {
 /** Each file gets a new thread, whose exit returns the memory that parsing needed. */
 async function parseInThread(input: RegionFileInput, signal: AbortSignal): Promise<ParsedFile> {
   signal.throwIfAborted();
-  const pool = new Piscina<RegionFileInput, ParserResult>({
-    ...locateWorker(new URL('../workers/parserWorker', import.meta.url)),
-    minThreads: 0,
-    maxThreads: 1,
-    resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MEGABYTES },
-  });
+  const pool = new Piscina<RegionFileInput, ParserResult>(
+    getThreadOptions(new URL('../workers/parserWorker', import.meta.url), 1),
+  );
   // A failure also rejects `run`. An `error` event without a listener would end the process.
   pool.on('error', () => {});
   try {

@@ -2,6 +2,7 @@ import PQueue from 'p-queue';
 import { Piscina } from 'piscina';
 
 import { ApiError } from '../../http/errors.ts';
+import { getThreadOptions } from './getThreadOptions.ts';
 import {
   createTaskRunner,
   type Index,
@@ -9,14 +10,11 @@ import {
   type IndexTask,
   type LotSnapshot,
 } from './indexTask.ts';
-import { locateWorker } from './locateWorker.ts';
 
 /** A few seconds of work for one thread, well within the app's request timeout. */
 export const MAX_WAITING_QUERIES_PER_THREAD = 200;
 /** A thread that takes longer is replaced. It leaves a replacement time to build its index. */
 const QUERY_TIMEOUT_MS = 60_000;
-/** Every thread's default is sized for the whole machine, and multiplies resident memory. */
-const YOUNG_GENERATION_MEGABYTES = 12;
 
 export interface IndexPool<Queries extends IndexQueries> {
   run<Name extends keyof Queries & string>(
@@ -46,11 +44,8 @@ export async function startThreadedPool<Queries extends IndexQueries>(
 ): Promise<IndexPool<Queries>> {
   const { threadCount, getLotSnapshot, signal } = options;
   const threads = new Piscina<IndexTask>({
-    ...locateWorker(options.workerUrl),
+    ...getThreadOptions(options.workerUrl, threadCount),
     workerData: options.sources,
-    minThreads: threadCount,
-    maxThreads: threadCount,
-    resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_MEGABYTES },
   });
   threads.on('error', options.onThreadError);
   const queue = new PQueue({ concurrency: threadCount });
