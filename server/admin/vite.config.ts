@@ -3,7 +3,7 @@ import { defineConfig } from 'vite';
 export default defineConfig({
   base: '/admin/',
   build: {
-    outDir: '../dist/admin',
+    outDir: '../dist/admin-tool',
     emptyOutDir: true,
     // The content security policy allows fonts from files only.
     assetsInlineLimit: 0,

@@ -90,7 +90,7 @@ export function readConfig(environment: Environment = process.env) {
     plannerThreadCount: variables.PLANNER_THREADS,
     logLevel: variables.LOG_LEVEL,
     /** The built admin tool. */
-    adminDirectory: fileURLToPath(new URL('../dist/admin', import.meta.url)),
+    adminDirectory: fileURLToPath(new URL('../dist/admin-tool', import.meta.url)),
   };
 }
 

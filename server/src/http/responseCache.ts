@@ -68,9 +68,17 @@ export function createResponseCache(
 
   async function getEntry(key: string, load: () => Promise<CacheableValue<unknown>>) {
     // Without the event connection, a write by another process would go unnoticed.
-    const cachedEntry = events.isConnected() ? await entries.get(key) : undefined;
-    if (cachedEntry && clock.now() < cachedEntry.validUntilMs) {
-      return cachedEntry;
+    const cachedLoad = events.isConnected() ? entries.get(key) : undefined;
+    if (cachedLoad) {
+      const entry = await cachedLoad;
+      if (clock.now() < entry.validUntilMs) {
+        return entry;
+      }
+      // Another request may have started the reload during the `await`.
+      const newerLoad = entries.get(key);
+      if (newerLoad && newerLoad !== cachedLoad) {
+        return newerLoad;
+      }
     }
     const pendingEntry = loadEntry(load);
     entries.set(key, pendingEntry);
