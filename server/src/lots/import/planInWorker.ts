@@ -1,7 +1,7 @@
 import { Piscina } from 'piscina';
 
 import { InputFileError } from '../../lib/InputFileError.ts';
-import { locateWorker } from '../../region/workers/locateWorker.ts';
+import { getThreadOptions } from '../../region/workers/getThreadOptions.ts';
 import type { StoredLot } from '../lotValues.ts';
 import type { LotFile } from './planLotImport.ts';
 import type { PlanOutcome, PlanTask } from './planWorker.ts';
@@ -14,9 +14,8 @@ const TASK_TIMEOUT_SECONDS = 30;
 const IDLE_TIMEOUT_MS = 30_000;
 
 const pool = new Piscina<PlanTask, PlanOutcome>({
-  ...locateWorker(new URL('./planWorker', import.meta.url)),
+  ...getThreadOptions(new URL('./planWorker', import.meta.url), 1),
   minThreads: 0,
-  maxThreads: 1,
   idleTimeout: IDLE_TIMEOUT_MS,
   resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MEGABYTES },
 });
