@@ -1,4 +1,4 @@
-import { extname } from 'node:path';
+import { locateWorker } from './locateWorker.ts';
 
 /** V8 also lets less garbage accumulate under a limit below 2 GB. */
 export const MAX_HEAP_MEGABYTES = 1500;
@@ -7,11 +7,8 @@ const YOUNG_GENERATION_MEGABYTES = 12;
 
 /** Returns Piscina's options for `threadCount` threads of a module, given without an extension. */
 export function getThreadOptions(moduleUrl: URL, threadCount: number) {
-  const extension = extname(import.meta.url);
-  const loaderUrl = new URL('registerTsx.js', import.meta.url);
   return {
-    filename: moduleUrl.href + extension,
-    execArgv: extension === '.ts' ? ['--import', loaderUrl.href] : [],
+    ...locateWorker(moduleUrl),
     minThreads: threadCount,
     maxThreads: threadCount,
     // A thread that blocks in Atomics.wait never runs V8's idle-time garbage collection.
