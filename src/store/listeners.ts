@@ -2,6 +2,7 @@ import { programResource } from './cache/resources';
 import { appForegrounded, isSyncTrigger } from './lifecycle';
 import { locateDevice } from './location';
 import type { StartAppListening } from './store';
+import { registerTripListeners } from './trip/listeners';
 
 function registerProgramListener(startListening: StartAppListening) {
   startListening({
@@ -25,5 +26,6 @@ function registerLocationListener(startListening: StartAppListening) {
 
 export function registerListeners(startListening: StartAppListening) {
   registerProgramListener(startListening);
+  registerTripListeners(startListening);
   registerLocationListener(startListening);
 }

@@ -17,6 +17,7 @@ import { lotsSlice } from './lots';
 import { type PersistenceOptions, persistSlice } from './persistence';
 import { savedPlacesPersistence, savedPlacesSlice } from './places';
 import { settingsPersistence, settingsSlice } from './settings';
+import { tripPersistence, tripSlice } from './trip/slice';
 
 export function createRootReducer(storage: KeyValueStorage) {
   function persist<State>(slice: { reducer: Reducer<State> }, options: PersistenceOptions<State>) {
@@ -41,6 +42,7 @@ export function createRootReducer(storage: KeyValueStorage) {
     lots: lotsSlice.reducer,
     savedPlaces: persist(savedPlacesSlice, savedPlacesPersistence),
     settings: persist(settingsSlice, settingsPersistence),
+    trip: persist(tripSlice, tripPersistence),
   });
 }
 

@@ -1,12 +1,135 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Screen, TabHeader } from '../../components';
+import { IconButton, type MapSheetHandle, MapSheetLayout } from '../../components';
+import type { Coordinate } from '../../lib/coordinate';
+import type { TabScreenProps } from '../../navigation/routes';
+import { useServices } from '../../services/ServicesContext';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { optionClosed } from '../../store/trip/slice';
+import { applyLotRequest } from '../../store/trip/thunks';
+import { spacing } from '../../theme';
+import { TimeSheet } from './form/TimeSheet';
+import { TripForm } from './form/TripForm';
+import { DroppedPinSheet } from './map/DroppedPinSheet';
+import { useTripMap } from './map/useTripMap';
+import { SearchContent } from './SearchContent';
+import { OptionDetail } from './steps/OptionDetail';
+import type { TimelineRow } from './steps/timeline';
+import { useHasLargeText } from './useHasLargeText';
+import { useSelectedOption } from './useSelectedOption';
 
-export function TripScreen() {
+/** The share of the screen that the sheet covers, by its content. */
+const sheetHeightRatios = { list: 0.42, problem: 0.55, steps: 0.62, form: 0.76 };
+
+function getSheetContent(hasSteps: boolean, hasForm: boolean, hasProblem: boolean) {
+  if (hasSteps) {
+    return 'steps';
+  }
+  if (hasForm) {
+    return 'form';
+  }
+  return hasProblem ? 'problem' : 'list';
+}
+
+export function TripScreen({ route, navigation }: TabScreenProps<'Trip'>) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { haptics } = useServices();
+  const sheetRef = useRef<MapSheetHandle>(null);
+  const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
+  const [droppedPin, setDroppedPin] = useState<Coordinate>();
+  const status = useAppSelector((state) => state.trip.search.status);
+  const { option, rows, focusedRow, focusRow } = useSelectedOption();
+  const mapContent = useTripMap({ option, focusedRow, droppedPin });
+  // With large text, a floating form would cover the whole map, and could not scroll.
+  const isFormInSheet = useHasLargeText();
+  const hasProblem = status === 'failed' || (status === 'loaded' && !option);
+  const sheetContent = getSheetContent(rows !== undefined, isFormInSheet, hasProblem);
+
+  const lotRequest = route.params?.lotRequest;
+  useEffect(() => {
+    if (lotRequest) {
+      dispatch(applyLotRequest(lotRequest));
+      navigation.setParams({ lotRequest: undefined });
+    }
+  }, [dispatch, lotRequest, navigation]);
+
+  useEffect(() => sheetRef.current?.snapTo('half'), [status, rows, focusedRow]);
+
+  function dropPin(coordinate: Coordinate) {
+    haptics.playSelection();
+    setDroppedPin(coordinate);
+  }
+
+  function toggleRow(row: TimelineRow) {
+    haptics.playSelection();
+    focusRow(row === focusedRow ? undefined : row);
+  }
+
+  const openTimeSheet = () => setIsTimeSheetOpen(true);
+  const form = <TripForm onTimePress={openTimeSheet} />;
+
   return (
-    <Screen>
-      <TabHeader title={t('trip.title')} />
-    </Screen>
+    <>
+      <MapSheetLayout
+        ref={sheetRef}
+        map={{ ...mapContent, accessibilityLabel: t('trip.map.label'), onLongPress: dropPin }}
+        topOverlay={!rows && !isFormInSheet && form}
+        backButton={
+          rows && (
+            <IconButton
+              icon="chevron-left"
+              iconSize={30}
+              variant="floating"
+              accessibilityLabel={t('trip.steps.back')}
+              onPress={() => dispatch(optionClosed())}
+            />
+          )
+        }
+        mapButton={
+          focusedRow && (
+            <IconButton
+              icon="arrow-expand-all"
+              iconSize={20}
+              color="accent"
+              variant="floating"
+              accessibilityLabel={t('trip.map.showRoute')}
+              onPress={() => focusRow(undefined)}
+            />
+          )
+        }
+        halfHeightRatio={sheetHeightRatios[sheetContent]}
+      >
+        {/* The key returns the scroll position to the top. */}
+        <BottomSheetScrollView
+          key={rows ? 'steps' : status}
+          contentContainerStyle={styles.sheetContent}
+        >
+          {!rows && isFormInSheet && <View style={styles.form}>{form}</View>}
+          {option && rows ? (
+            <OptionDetail
+              option={option}
+              rows={rows}
+              focusedRow={focusedRow}
+              onRowPress={toggleRow}
+            />
+          ) : (
+            <SearchContent onChangeTime={openTimeSheet} />
+          )}
+        </BottomSheetScrollView>
+      </MapSheetLayout>
+      {isTimeSheetOpen && <TimeSheet onClose={() => setIsTimeSheetOpen(false)} />}
+      {droppedPin && (
+        <DroppedPinSheet coordinate={droppedPin} onClose={() => setDroppedPin(undefined)} />
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  sheetContent: { gap: spacing.md, paddingBottom: spacing.lg },
+  form: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+});
