@@ -40,7 +40,7 @@ async function fetchRegionCenter(): Promise<Coordinate | null> {
 export async function createPreviewDevice(settings: PreviewSettings) {
   const usesFixtures = settings.api === 'fixture';
   const regionCenter = usesFixtures ? null : await fetchRegionCenter();
-  const suburb = regionCenter && { lat: regionCenter.lat + 0.03, lng: regionCenter.lng - 0.05 };
+  const suburb = regionCenter && { lat: regionCenter.lat + 0.02, lng: regionCenter.lng - 0.06 };
 
   const scenario = createObservable<Scenario>({
     ...settings,

@@ -4,7 +4,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, gutter: 
 
 export const radius = { badge: 8, control: 12, card: 16, sheet: 28, pill: 999 } as const;
 
-export const sizes = { touchTarget: 44, button: 50 } as const;
+export const sizes = { touchTarget: 44, button: 50, narrowScreen: 359 } as const;
 
 export const shadows = {
   floating: '0 2px 10px rgba(11, 19, 32, 0.16)',

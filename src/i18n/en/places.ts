@@ -31,7 +31,7 @@ export const places = {
     home: 'Home',
     work: 'Work',
     add: { home: 'Add Home', work: 'Add Work' },
-    addHint: 'Choose it with one tap next time',
+    addHint: 'One tap next time',
     privacy: 'Saved places stay on this phone.',
     confirmation: '{{name}} saved',
     remove: 'Remove {{name}}',

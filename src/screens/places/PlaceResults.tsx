@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, useEffect, useEffectEvent } from 'react';
+import { memo, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -42,12 +42,11 @@ export const PlaceResults = memo(function PlaceResultsContent({
       : undefined,
   );
 
-  const retryAfterError = useEffectEvent(() => error && refetch());
   useEffect(() => {
     if (isOnline) {
-      retryAfterError();
+      refetch();
     }
-  }, [isOnline]);
+  }, [isOnline, refetch]);
 
   function renderEmptyContent() {
     if (isFetching) {

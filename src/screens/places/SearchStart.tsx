@@ -18,7 +18,9 @@ export function SearchStart({ purpose, onChoose }: SearchStartProps) {
   const { t } = useTranslation();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      {!isSavedPlaceName(purpose) && (
+      {isSavedPlaceName(purpose) ? (
+        <SectionLabel>{t(`places.saved.add.${purpose}`)}</SectionLabel>
+      ) : (
         <>
           <SectionLabel>{t('places.saved.title')}</SectionLabel>
           {SAVED_PLACE_NAMES.map((name) => (

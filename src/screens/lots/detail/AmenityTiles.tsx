@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import type { Lot } from '../../../api/generated';
 import { Icon, type IconName, Text } from '../../../components';
-import { createThemedStyles, radius, spacing } from '../../../theme';
+import { createThemedStyles, radius, sizes, spacing } from '../../../theme';
 
 const MIN_TILE_WIDTH = 88;
 const MAX_TILE_NOTE_LENGTH = 24;
@@ -72,7 +72,7 @@ function describeBikeParking(lot: Lot, t: TFunction): Amenity {
 export function AmenityTiles({ lot }: { lot: Lot }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
   const amenities = [describeSpaces(lot, t), describeLighting(lot, t), describeBikeParking(lot, t)];
 
   return (
@@ -83,7 +83,11 @@ export function AmenityTiles({ lot }: { lot: Lot }) {
           accessible
           role="group"
           accessibilityLabel={`${title}, ${caption}`}
-          style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+          style={[
+            styles.tile,
+            width <= sizes.narrowScreen && styles.narrowTile,
+            { flexBasis: MIN_TILE_WIDTH * fontScale },
+          ]}
         >
           <Icon name={icon} size={24} color={isPresent ? 'accent' : 'textMuted'} />
           <Text variant="label" weight="bold" style={styles.title}>
@@ -106,5 +110,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.fill,
   },
+  narrowTile: { paddingLeft: 10, paddingRight: 2 },
   title: { marginTop: 6 },
 }));

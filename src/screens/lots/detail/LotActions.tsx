@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Lot } from '../../../api/generated';
 import { Button } from '../../../components';
 import { useOpenLink } from '../../../hooks/useOpenLink';
 import type { RootScreenProps, TripLotRequest } from '../../../navigation/routes';
-import { spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import { useClosure } from '../useClosure';
 
 interface LotActionsProps {
@@ -20,6 +20,7 @@ export function LotActions({ lot, isStacked }: LotActionsProps) {
   const navigation = useNavigation<RootScreenProps<'LotDetail'>['navigation']>();
   const openLink = useOpenLink();
   const closure = useClosure(lot);
+  const hasRoomForIcons = useWindowDimensions().width > sizes.narrowScreen;
   const { id: lotId, name, lat, lng } = lot;
   const canRide = lot.routes.length > 0 && !closure?.isClosed;
 
@@ -36,14 +37,14 @@ export function LotActions({ lot, isStacked }: LotActionsProps) {
       <View style={[styles.actions, !isStacked && styles.row]}>
         <Button
           variant={canRide ? 'secondary' : 'primary'}
-          icon="directions"
+          icon={hasRoomForIcons ? 'directions' : undefined}
           label={t('lots.detail.directions')}
           onPress={() => openTrip('directions')}
           style={styles.directions}
         />
         <Button
           variant="secondary"
-          icon="open-in-new"
+          icon={hasRoomForIcons ? 'open-in-new' : undefined}
           label={t('lots.detail.openInMaps')}
           onPress={() => openLink((links) => links.openMapLocation({ lat, lng }, name))}
           style={styles.openInMaps}

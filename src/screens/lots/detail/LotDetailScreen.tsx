@@ -106,6 +106,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   footer: {
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
     backgroundColor: colors.sheet,
   },
 }));

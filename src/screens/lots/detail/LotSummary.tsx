@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Lot } from '../../../api/generated';
 import { Notice, Tag, Text } from '../../../components';
@@ -10,8 +10,12 @@ import { spacing } from '../../../theme';
 import { selectOrigin } from '../selectors';
 import { useClosure } from '../useClosure';
 
+/** When the name would get less than this, the distance moves to a line of its own. */
+const MIN_NAME_WIDTH = 180;
+
 export function LotSummary({ lot }: { lot: Lot }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const origin = useAppSelector(selectOrigin);
   const closure = useClosure(lot);
   const distanceMeters = origin && getDistanceMeters(origin, lot);
@@ -19,7 +23,11 @@ export function LotSummary({ lot }: { lot: Lot }) {
   return (
     <>
       <View style={styles.titleLine}>
-        <Text role="heading" variant="title" style={styles.name}>
+        <Text
+          role="heading"
+          variant="title"
+          style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
+        >
           {lot.name}
         </Text>
         {distanceMeters !== null && (
@@ -48,8 +56,13 @@ export function LotSummary({ lot }: { lot: Lot }) {
 }
 
 const styles = StyleSheet.create({
-  titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  name: { flex: 1 },
-  distance: { marginTop: 6 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: spacing.sm,
+  },
+  name: { flexGrow: 1, flexShrink: 1 },
+  distance: { marginVertical: 6 },
   closure: { marginTop: spacing.md },
 });

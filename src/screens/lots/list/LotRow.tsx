@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { LotRoute } from '../../../api/generated';
 import { Icon, IconTile, RouteBadge, Tag, Text, Touchable } from '../../../components';
@@ -11,6 +11,8 @@ import { createThemedStyles, spacing } from '../../../theme';
 import { useClosure } from '../useClosure';
 
 const MAX_BADGE_COUNT = 3;
+/** When the name would get less than this, the distance moves to a line of its own. */
+const MIN_NAME_WIDTH = 120;
 
 function formatSpaces(spaces: number | null, t: TFunction): string {
   return spaces === null ? t('lots.spacesNotListed') : t('lots.spaces', { count: spaces });
@@ -64,6 +66,7 @@ export const LotRow = memo(function LotRowContent({ rankedLot, onPress }: LotRow
   const styles = useStyles();
   const { t } = useTranslation();
   const { lot, distanceMeters } = rankedLot;
+  const { fontScale } = useWindowDimensions();
   const closure = useClosure(lot);
 
   return (
@@ -76,7 +79,7 @@ export const LotRow = memo(function LotRowContent({ rankedLot, onPress }: LotRow
       <IconTile icon="parking" tone={closure?.isClosed ? 'neutral' : 'accent'} />
       <View style={styles.content}>
         <View style={styles.titleLine}>
-          <Text variant="rowTitle" style={styles.name}>
+          <Text variant="rowTitle" style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
             {lot.name}
           </Text>
           {distanceMeters !== undefined && (
@@ -120,8 +123,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomColor: colors.border,
   },
   content: { flex: 1 },
-  titleLine: { flexDirection: 'row', gap: spacing.sm },
-  name: { flex: 1 },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  name: { flexGrow: 1, flexShrink: 1 },
   detailLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
