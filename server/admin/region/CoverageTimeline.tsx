@@ -22,7 +22,7 @@ function PeriodLabel({ file, isCurrent }: { file: Period['file']; isCurrent: boo
   if (!file) {
     return (
       <Typography color="error" sx={{ fontWeight: 700 }}>
-        No schedule: riders cannot plan trips
+        No schedule, so no trips
       </Typography>
     );
   }

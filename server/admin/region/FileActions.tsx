@@ -1,8 +1,10 @@
-import { Alert, Stack, Typography } from '@mui/material';
+import { Stack, Typography } from '@mui/material';
 import { useNavigate } from 'react-router-dom';
 
 import { api } from '../api/client.ts';
 import { ConfirmButton } from '../components/ConfirmButton.tsx';
+import { useProgramTime } from '../components/programTime.tsx';
+import { CautionAlert } from './CautionAlert.tsx';
 import { CoverageTimeline } from './CoverageTimeline.tsx';
 import { FILE_KINDS, getKindPath, type RegionFileDetail } from './fileKinds.ts';
 import { formatDateRange } from './formats.ts';
@@ -12,11 +14,12 @@ function describeActivation({ schedule, alternative }: RegionFileDetail): string
     return `Trips from ${formatDateRange(schedule.firstServiceDate, schedule.lastServiceDate)} will use this schedule.`;
   }
   return alternative
-    ? `Riders will get this file in place of ${alternative.fileName}.`
+    ? `Riders will get this file in place of the current one, ${alternative.fileName}.`
     : 'Riders will get this file right away.';
 }
 
 function RollbackEffect({ file }: { file: RegionFileDetail }) {
+  const { formatInstant } = useProgramTime();
   if (file.schedule) {
     return (
       <Stack sx={{ gap: 2 }}>
@@ -26,7 +29,7 @@ function RollbackEffect({ file }: { file: RegionFileDetail }) {
     );
   }
   return file.alternative
-    ? `Riders will get the previous version, ${file.alternative.fileName}, again.`
+    ? `Riders will get the previous version again: ${file.alternative.fileName}, added ${formatInstant(file.alternative.importedAt)}.`
     : `There is no previous version. ${FILE_KINDS[file.kind].absenceEffect}`;
 }
 
@@ -73,11 +76,7 @@ export function FileActions({ file, cautions }: { file: RegionFileDetail; cautio
       >
         <Stack sx={{ gap: 1.5 }}>
           <Typography>{describeActivation(file)} You can roll it back at any time.</Typography>
-          {cautions.map((caution) => (
-            <Alert key={caution} severity="warning">
-              {caution}
-            </Alert>
-          ))}
+          <CautionAlert cautions={cautions} />
         </Stack>
       </ConfirmButton>
     </>

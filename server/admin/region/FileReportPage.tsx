@@ -1,10 +1,11 @@
-import { Alert, Stack } from '@mui/material';
+import { Stack } from '@mui/material';
 import { useQuery } from '@tanstack/react-query';
 import { useParams } from 'react-router-dom';
 
 import { api, getData } from '../api/client.ts';
 import { Page } from '../components/Page.tsx';
 import { useProgramTime } from '../components/programTime.tsx';
+import { CautionAlert } from './CautionAlert.tsx';
 import { FileActions } from './FileActions.tsx';
 import { FILE_KINDS, getKindPath, type RegionFileDetail } from './fileKinds.ts';
 import { FileStatusChip } from './FileStatusChip.tsx';
@@ -30,11 +31,7 @@ function FileReport({ file }: { file: RegionFileDetail }) {
           <FileStatusChip file={file} coverage={file.coverageWithFile} />
           {file.status !== 'active' && 'Riders do not get this file until you choose Activate.'}
         </Stack>
-        {cautions.map((caution) => (
-          <Alert key={caution} severity="warning">
-            {caution}
-          </Alert>
-        ))}
+        <CautionAlert cautions={cautions} />
         <ContentsSection file={file} />
         {file.schedule && <CoverageSection file={file} />}
         <WarningsSection warnings={file.warnings} />

@@ -78,7 +78,7 @@ export function UploadCard({ kind, maxFileBytes }: { kind: FileKind; maxFileByte
           py: 2,
           border: '1.5px dashed',
           borderRadius: 1,
-          borderColor: dropzone.isDragActive ? 'secondary.main' : 'divider',
+          borderColor: dropzone.isDragActive ? 'secondary.main' : 'action.disabled',
           bgcolor: dropzone.isDragActive ? 'action.selected' : 'background.default',
         }}
       >

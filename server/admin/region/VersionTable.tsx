@@ -39,7 +39,7 @@ export function VersionTable({ files, coverage }: VersionTableProps) {
             onClick={() => navigate(getReportPath(file))}
             sx={{ cursor: 'pointer' }}
           >
-            <TableCell sx={{ overflowWrap: 'anywhere' }}>
+            <TableCell sx={{ minWidth: 180, overflowWrap: 'anywhere' }}>
               <Link
                 component={RouterLink}
                 to={getReportPath(file)}
