@@ -2,6 +2,7 @@ import { and, asc, eq, getTableColumns, gte, type SQL, sql } from 'drizzle-orm';
 
 import type { Queryable } from '../db/database.ts';
 import type { CalendarDate } from '../lib/calendar.ts';
+import { groupBy } from '../lib/collections.ts';
 import type { StoredLot } from './lotValues.ts';
 import { lotClosures, lots } from './tables.ts';
 
@@ -23,10 +24,8 @@ export async function listRegionLots(database: Queryable) {
     listStoredLots(database),
     database.select().from(lotClosures).orderBy(asc(lotClosures.startDate)),
   ]);
-  return storedLots.map((lot) => ({
-    ...lot,
-    closures: closures.filter((closure) => closure.lotId === lot.id),
-  }));
+  const closuresByLotId = groupBy(closures, (closure) => closure.lotId);
+  return storedLots.map((lot) => ({ ...lot, closures: closuresByLotId.get(lot.id) ?? [] }));
 }
 
 export type RegionLot = Awaited<ReturnType<typeof listRegionLots>>[number];

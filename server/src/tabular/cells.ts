@@ -3,11 +3,18 @@ export const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 
 /** Returns `value` as trimmed text, without the apostrophe that `writeCsv` puts before a formula. */
 export function toCellText(value: unknown): string {
-  if (value === null || value === undefined) {
-    return '';
-  }
-  const text = (typeof value === 'object' ? JSON.stringify(value) : String(value)).trim();
+  const text = formatValue(value).trim();
   return text.startsWith("'") && FORMULA_PATTERN.test(text) ? text.slice(1) : text;
+}
+
+function formatValue(value: unknown): string {
+  if (Array.isArray(value)) {
+    return value.filter((item) => typeof item !== 'object').join(', ');
+  }
+  if (value instanceof Date) {
+    return value.toJSON() ?? '';
+  }
+  return typeof value === 'object' || value === undefined ? '' : String(value);
 }
 
 /** Returns `text` in quotes, shortened to fit in a message. */

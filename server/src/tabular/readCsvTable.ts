@@ -33,7 +33,7 @@ export function readCsvTable(
           const cause = `row ${rowNumber} has a quotation mark that is not closed or not doubled.`;
           throw new InputFileError(fileName, cause);
         }
-        const row = { rowNumber, cells: data.map(toCellText) };
+        const row = { rowNumber, cells: data.map(readCell) };
         if (rowNumber > header.rowNumber && hasText(row)) {
           visit(row);
         }
@@ -45,12 +45,26 @@ export function readCsvTable(
 }
 
 function readLeadingRows(text: string, delimiter: string): TableRow[] {
-  const { data } = Papa.parse<string[]>(text.slice(0, LEADING_CHARACTER_COUNT), {
+  const rows: TableRow[] = [];
+  let rowNumber = 0;
+  Papa.parse<string[]>(text.slice(0, LEADING_CHARACTER_COUNT), {
     delimiter,
     newline: '\n',
-    preview: LEADING_ROW_COUNT,
+    step: ({ data }, parser) => {
+      rowNumber += 1;
+      const row = { rowNumber, cells: data.map(readCell) };
+      if (hasText(row)) {
+        rows.push(row);
+      }
+      if (rows.length === LEADING_ROW_COUNT) {
+        parser.abort();
+      }
+    },
   });
-  return data
-    .map((cells, index) => ({ rowNumber: index + 1, cells: cells.map(toCellText) }))
-    .filter(hasText);
+  return rows;
+}
+
+/** Papa Parse keeps the quotation marks of a value that has padding before them. */
+function readCell(rawCell: string): string {
+  return toCellText(rawCell.replace(/^\s+"(.*)"\s*$/s, '$1'));
 }

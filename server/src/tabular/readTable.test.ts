@@ -11,6 +11,8 @@ describe('CSV', () => {
     ['a byte order mark', '\uFEFFname,lat\nAsh,39\nElm,40'],
     ['mixed line ends', 'name,lat\r\nAsh,39\rElm,40\n'],
     ['padded cells', ' name , lat \n Ash ,39\nElm,\u00A040'],
+    ['padding before quotes', 'name, "lat"\nAsh, "39"\nElm, 40'],
+    ['many empty rows above the header', `${',\n'.repeat(200)}name,lat\nAsh,39\nElm,40`],
     ['empty rows', '\nname,lat\n,\nAsh,39\n\nElm,40\n , \n'],
     ['a title above the header', 'Lots, by name, for 2027\n\nname,lat\nAsh,39\nElm,40'],
     ["Excel's separator line", 'sep=;\nname;lat\nAsh;39\nElm;40'],
@@ -103,6 +105,11 @@ describe('GeoJSON', () => {
   ])('takes the center of a %s', async (type, coordinates) => {
     const { cells } = await readFeatures(createFeature({}, type, coordinates));
     expect(cells).toEqual([['39.5', '-77.5']]);
+  });
+
+  test('joins a list property and ignores a nested one', async () => {
+    const { cells } = await readFeatures(createFeature({ routes: [10, 'X'], owner: { id: 1 } }));
+    expect(cells).toEqual([['39', '-78', '10, X', '']]);
   });
 
   test('reads one feature per line', async () => {

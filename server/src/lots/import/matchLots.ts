@@ -1,3 +1,4 @@
+import { groupBy } from '../../lib/collections.ts';
 import { getDistanceMeters } from '../../lib/coordinate.ts';
 import type { StoredLot } from '../lotValues.ts';
 import type { FileLot } from './parseLotRow.ts';
@@ -27,9 +28,9 @@ export function matchLots(fileLots: FileLot[], storedLots: StoredLot[]): Map<Fil
   const matches = new Map<FileLot, StoredLot>();
   for (const { getKey, maxDistanceMeters, appliesToRowsWithId } of MATCH_RULES) {
     const matchedLots = new Set(matches.values());
-    const candidatesByKey = groupLots(
+    const candidatesByKey = groupBy(
       storedLots.filter((lot) => !matchedLots.has(lot)),
-      getKey,
+      (lot) => getKey(lot).toLowerCase(),
     );
     for (const fileLot of fileLots) {
       if (matches.has(fileLot) || (fileLot.id !== '' && !appliesToRowsWithId)) {
@@ -46,15 +47,4 @@ export function matchLots(fileLots: FileLot[], storedLots: StoredLot[]): Map<Fil
     }
   }
   return matches;
-}
-
-function groupLots(lots: StoredLot[], getKey: MatchRule['getKey']): Map<string, StoredLot[]> {
-  const lotsByKey = new Map<string, StoredLot[]>();
-  for (const lot of lots) {
-    const key = getKey(lot).toLowerCase();
-    const group = lotsByKey.get(key) ?? [];
-    group.push(lot);
-    lotsByKey.set(key, group);
-  }
-  return lotsByKey;
 }

@@ -19,25 +19,36 @@ const pool = new Piscina<PlanTask, PlanOutcome>({
   idleTimeout: IDLE_TIMEOUT_MS,
   resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MEGABYTES },
 });
-// A failure also rejects `run`. An `error` event without a listener would end the process.
+// An `error` event without a listener would end the process.
 pool.on('error', () => {});
 
 /** `planLotImport` on a worker thread, so that a large file does not stall other requests. */
 export async function planInWorker(file: LotFile, storedLots: StoredLot[]): Promise<LotImportPlan> {
-  const signal = AbortSignal.timeout(TASK_TIMEOUT_SECONDS * 1000);
-  const outcome = await pool.run({ file, storedLots }, { signal }).catch(describeExceededLimit);
+  const outcome = await runTask({ file, storedLots });
   if ('cause' in outcome) {
     throw new InputFileError(file.fileName, outcome.cause);
   }
   return outcome.plan;
 }
 
-function describeExceededLimit(error: NodeJS.ErrnoException): PlanOutcome {
-  if (error.code === 'ERR_WORKER_OUT_OF_MEMORY') {
-    return { cause: `reading the file needs more than ${MAX_HEAP_MEGABYTES} MB of memory.` };
+async function runTask(task: PlanTask): Promise<PlanOutcome> {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort('timeout'), TASK_TIMEOUT_SECONDS * 1000);
+  // A thread that fails to start emits `error` and leaves the task in the queue.
+  const abortTask = (error: Error) => controller.abort(error);
+  pool.on('error', abortTask);
+  try {
+    return await pool.run(task, { signal: controller.signal });
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY') {
+      return { cause: `reading the file needs more than ${MAX_HEAP_MEGABYTES} MB of memory.` };
+    }
+    if (controller.signal.reason === 'timeout') {
+      return { cause: `reading the file takes more than ${TASK_TIMEOUT_SECONDS} seconds.` };
+    }
+    throw error;
+  } finally {
+    clearTimeout(timer);
+    pool.off('error', abortTask);
   }
-  if (error.name === 'AbortError') {
-    return { cause: `reading the file takes more than ${TASK_TIMEOUT_SECONDS} seconds.` };
-  }
-  throw error;
 }
