@@ -1,4 +1,4 @@
-import { Alert, Box, Stack } from '@mui/material';
+import { Alert, Box, Button, Stack } from '@mui/material';
 import {
   BooleanInput,
   DateInput,
@@ -12,6 +12,7 @@ import {
   useRecordContext,
 } from 'react-admin';
 import { useWatch } from 'react-hook-form';
+import { Link } from 'react-router-dom';
 
 import {
   AIR_CATEGORIES,
@@ -23,6 +24,7 @@ import {
 import { useRecipientPhrase } from '../alerts/subscribers.ts';
 import type { Schemas } from '../api/client.ts';
 import { DeleteRecordButton } from '../components/DeleteRecordButton.tsx';
+import { EnterKeyGuard } from '../components/EnterKeyGuard.tsx';
 import { useProgramTime } from '../components/programTime.tsx';
 import { RecordForm } from '../components/RecordForm.tsx';
 import { CategoryChip } from './CategoryChip.tsx';
@@ -58,10 +60,23 @@ function LevelInputs() {
   );
 }
 
-function AlertNotice() {
+function SaveNotice({ takenDates }: { takenDates: string[] }) {
   const { forecastDate, alertedCategory } = useWatch<Forecast>();
   const isTomorrow = forecastDate === useTomorrow();
   const recipients = useRecipientPhrase('air');
+
+  if (forecastDate && takenDates.includes(forecastDate)) {
+    const correctButton = (
+      <Button component={Link} to={`/forecasts/${forecastDate}`} color="inherit">
+        Correct it
+      </Button>
+    );
+    return (
+      <Alert severity="warning" action={correctButton} sx={{ alignItems: 'center' }}>
+        This date already has a forecast.
+      </Alert>
+    );
+  }
 
   function describeAlert(): string {
     if (alertedCategory) {
@@ -75,7 +90,13 @@ function AlertNotice() {
   return <Alert severity="info">{describeAlert()}</Alert>;
 }
 
-export function ForecastForm({ defaultValues }: { defaultValues?: Partial<Forecast> }) {
+interface ForecastFormProps {
+  defaultValues?: Partial<Forecast>;
+  /** Recent dates that a new forecast cannot have. */
+  takenDates?: string[];
+}
+
+export function ForecastForm({ defaultValues, takenDates = [] }: ForecastFormProps) {
   const isSaved = useRecordContext<Forecast>()?.id !== undefined;
   const tomorrow = useTomorrow();
   const deleteButton = (
@@ -86,34 +107,36 @@ export function ForecastForm({ defaultValues }: { defaultValues?: Partial<Foreca
   );
 
   return (
-    <RecordForm
-      defaultValues={defaultValues}
-      saveLabel="Save forecast"
-      secondaryActions={isSaved && deleteButton}
-    >
-      {!isSaved && (
-        <DateInput
-          source="forecastDate"
-          label="Date"
-          validate={required()}
-          slotProps={{ htmlInput: { max: tomorrow } }}
+    <EnterKeyGuard>
+      <RecordForm
+        defaultValues={defaultValues}
+        saveLabel="Save forecast"
+        secondaryActions={isSaved && deleteButton}
+      >
+        {!isSaved && (
+          <DateInput
+            source="forecastDate"
+            label="Date"
+            validate={required()}
+            slotProps={{ htmlInput: { max: tomorrow } }}
+          />
+        )}
+        <LevelInputs />
+        <RadioButtonGroupInput
+          source="pollutant"
+          label="Main pollutant"
+          choices={POLLUTANT_CHOICES}
+          helperText={false}
         />
-      )}
-      <LevelInputs />
-      <RadioButtonGroupInput
-        source="pollutant"
-        label="Main pollutant"
-        choices={POLLUTANT_CHOICES}
-        helperText={false}
-      />
-      <BooleanInput source="actionDay" label="The agency has called an action day" />
-      <TextInput
-        source="agency"
-        validate={required()}
-        helperText="Credited in the app as the source"
-      />
-      <TextInput source="region" label="Area" validate={required()} />
-      <AlertNotice />
-    </RecordForm>
+        <BooleanInput source="actionDay" label="The agency has called an action day" />
+        <TextInput
+          source="agency"
+          validate={required()}
+          helperText="Credited in the app as the source"
+        />
+        <TextInput source="region" label="Area" validate={required()} />
+        <SaveNotice takenDates={takenDates} />
+      </RecordForm>
+    </EnterKeyGuard>
   );
 }

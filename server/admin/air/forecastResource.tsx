@@ -83,7 +83,7 @@ function ForecastList() {
 function ForecastCreate() {
   const forecastDate = useTomorrow();
   const { data: forecasts, isPending } = useGetList<Forecast>('forecasts', {
-    pagination: { page: 1, perPage: 1 },
+    pagination: { page: 1, perPage: 7 },
     sort: NEWEST_FIRST,
   });
   const { agency, region } = forecasts?.at(0) ?? {};
@@ -99,6 +99,7 @@ function ForecastCreate() {
         <Skeleton variant="rounded" height={400} />
       ) : (
         <ForecastForm
+          takenDates={forecasts?.map((forecast) => forecast.forecastDate)}
           defaultValues={{ forecastDate, agency, region, pollutant: 'Ozone', actionDay: false }}
         />
       )}

@@ -1,4 +1,4 @@
-import { Alert, Card, Divider, Skeleton, Stack, Typography } from '@mui/material';
+import { Alert, Card, List, ListItem, Skeleton, Typography } from '@mui/material';
 import { useGetList, type RaRecord, type UseGetListHookValue } from 'react-admin';
 
 import { describeLevel } from '../../src/air/category.ts';
@@ -35,18 +35,19 @@ function SubjectCard<Item extends RaRecord>(props: SubjectCardProps<Item>) {
           {emptyText}
         </Typography>
       )}
-      <Stack divider={<Divider />}>
-        {list.data?.map((item) => (
-          <Stack
+      <List disablePadding>
+        {list.data?.map((item, index, items) => (
+          <ListItem
             key={item.id}
-            direction="row"
-            sx={{ py: 1.5, gap: 2, alignItems: 'center', justifyContent: 'space-between' }}
+            disableGutters
+            divider={index < items.length - 1}
+            sx={{ py: 1.5, gap: 2, justifyContent: 'space-between' }}
           >
             <TwoLineText {...describe(item)} />
             <SendAlertButton type={type} contentId={String(item.id)} variant="outlined" />
-          </Stack>
+          </ListItem>
         ))}
-      </Stack>
+      </List>
     </Card>
   );
 }

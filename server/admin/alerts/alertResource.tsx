@@ -8,6 +8,7 @@ import { InstantText } from '../components/programTime.tsx';
 import { StatusChip, type Tone } from '../components/StatusChip.tsx';
 import { TwoLineText } from '../components/TwoLineText.tsx';
 import { SendAlertPage } from './SendAlertPage.tsx';
+import { formatPhoneCount } from './subscribers.ts';
 
 type AdminAlert = Schemas['AdminAlert'];
 
@@ -34,24 +35,19 @@ const FILTERS = [
   />,
 ];
 
-function DeliveryProgress({ sentAt, recipientCount, deliveredCount }: AdminAlert) {
-  if (!sentAt) return null;
+function DeliveryProgress({ recipientCount, deliveredCount }: AdminAlert) {
+  if (recipientCount === 0) return null;
+  const percent = Math.min(100, Math.floor((100 * deliveredCount) / recipientCount));
   return (
-    <Box sx={{ minWidth: 130 }}>
-      <Typography variant="body2" sx={{ whiteSpace: 'nowrap', fontVariantNumeric: 'tabular-nums' }}>
-        {recipientCount === 0
-          ? 'No subscribers'
-          : `${deliveredCount.toLocaleString('en-US')} of ${recipientCount.toLocaleString('en-US')} sent`}
-      </Typography>
-      {recipientCount > 0 && (
-        <LinearProgress
-          aria-label="Share delivered"
-          variant="determinate"
-          color="secondary"
-          value={Math.min(100, (100 * deliveredCount) / recipientCount)}
-          sx={{ mt: 0.5, borderRadius: 1 }}
-        />
-      )}
+    <Box sx={{ minWidth: 110, whiteSpace: 'nowrap' }}>
+      {deliveredCount.toLocaleString('en-US')} ({percent}%)
+      <LinearProgress
+        aria-label="Share delivered"
+        variant="determinate"
+        color="secondary"
+        value={percent}
+        sx={{ mt: 0.5, borderRadius: 1 }}
+      />
     </Box>
   );
 }
@@ -95,6 +91,11 @@ function AlertList() {
         <DataTable.Col<AdminAlert>
           label="Status"
           render={({ status }) => <StatusChip {...STATUS_CHIPS[status]} />}
+        />
+        <DataTable.Col<AdminAlert>
+          label="Sent to"
+          sx={{ whiteSpace: 'nowrap' }}
+          render={({ sentAt, recipientCount }) => sentAt && formatPhoneCount(recipientCount)}
         />
         <DataTable.Col<AdminAlert>
           label="Delivered"

@@ -12,6 +12,7 @@ import {
 import type { Schemas } from '../api/client.ts';
 import { CountedTextInput } from '../components/CountedTextInput.tsx';
 import { DeleteRecordButton } from '../components/DeleteRecordButton.tsx';
+import { EnterKeyGuard } from '../components/EnterKeyGuard.tsx';
 import { RecordForm } from '../components/RecordForm.tsx';
 import { PostPreview } from './PostPreview.tsx';
 import { PublishingInputs } from './PublishingInputs.tsx';
@@ -47,40 +48,42 @@ export function PostForm() {
   );
 
   return (
-    <RecordForm
-      defaultValues={DEFAULT_VALUES}
-      aside={<PostPreview />}
-      saveLabel={getSaveLabel(status, post?.status === 'published')}
-      secondaryActions={post && deleteButton}
-    >
-      <CountedTextInput source="title" limit={NEWS_MAX_LENGTHS.title} />
-      <CountedTextInput
-        source="summary"
-        limit={NEWS_MAX_LENGTHS.summary}
-        hint="Shown in the list and in the alert"
-        multiline
-        minRows={2}
-      />
-      <CountedTextInput
-        source="body"
-        label="Full text"
-        limit={NEWS_MAX_LENGTHS.body}
-        hint="Leave a blank line between paragraphs"
-        multiline
-        minRows={7}
-      />
-      <Stack direction={{ sm: 'row' }} sx={{ columnGap: 2 }}>
-        <SelectInput source="category" choices={CATEGORY_CHOICES} validate={required()} />
-        <DateInput source="eventDate" label="Event date" helperText="Optional" />
-      </Stack>
-      <TextInput
-        source="link"
-        type="url"
-        validate={validateLink}
-        helperText="Optional. Adds a button that opens this page in the rider’s browser."
-      />
-      <Divider sx={{ my: 2 }} />
-      <PublishingInputs status={status} onStatusChange={setStatus} />
-    </RecordForm>
+    <EnterKeyGuard>
+      <RecordForm
+        defaultValues={DEFAULT_VALUES}
+        aside={<PostPreview />}
+        saveLabel={getSaveLabel(status, post?.status === 'published')}
+        secondaryActions={post && deleteButton}
+      >
+        <CountedTextInput source="title" limit={NEWS_MAX_LENGTHS.title} />
+        <CountedTextInput
+          source="summary"
+          limit={NEWS_MAX_LENGTHS.summary}
+          hint="Shown in the list and in the alert"
+          multiline
+          minRows={2}
+        />
+        <CountedTextInput
+          source="body"
+          label="Full text"
+          limit={NEWS_MAX_LENGTHS.body}
+          hint="Leave a blank line between paragraphs"
+          multiline
+          minRows={7}
+        />
+        <Stack direction={{ sm: 'row' }} sx={{ columnGap: 2 }}>
+          <SelectInput source="category" choices={CATEGORY_CHOICES} validate={required()} />
+          <DateInput source="eventDate" label="Event date" helperText="Optional" />
+        </Stack>
+        <TextInput
+          source="link"
+          type="url"
+          validate={validateLink}
+          helperText="Optional. Adds a button that opens this page in the rider’s browser."
+        />
+        <Divider sx={{ my: 2 }} />
+        <PublishingInputs status={status} onStatusChange={setStatus} />
+      </RecordForm>
+    </EnterKeyGuard>
   );
 }

@@ -19,6 +19,7 @@ import { useRecipientPhrase } from '../alerts/subscribers.ts';
 import type { Schemas } from '../api/client.ts';
 import { CountedTextInput } from '../components/CountedTextInput.tsx';
 import { DeleteRecordButton } from '../components/DeleteRecordButton.tsx';
+import { EnterKeyGuard } from '../components/EnterKeyGuard.tsx';
 import { PreviewSection } from '../components/PreviewSection.tsx';
 import { InstantInput } from '../components/programTime.tsx';
 import { RecordForm } from '../components/RecordForm.tsx';
@@ -55,46 +56,48 @@ export function OpeningForm({ defaultValues }: { defaultValues?: Partial<Opening
   );
 
   return (
-    <RecordForm
-      defaultValues={defaultValues}
-      aside={<OpeningAlertPreview isSaved={isSaved} />}
-      saveLabel={isSaved ? 'Save changes' : 'Publish opening'}
-      secondaryActions={isSaved && deleteButton}
-    >
-      <Stack direction={{ sm: 'row' }} sx={{ columnGap: 2 }}>
-        <CountedTextInput source="originArea" label="From" limit={VANPOOL_MAX_LENGTHS.area} />
-        <CountedTextInput source="destinationArea" label="To" limit={VANPOOL_MAX_LENGTHS.area} />
-      </Stack>
-      <CountedTextInput
-        source="schedule"
-        limit={VANPOOL_MAX_LENGTHS.schedule}
-        hint="The days, and when the van leaves and returns"
-        multiline
-      />
-      <CountedTextInput
-        source="contactNote"
-        label="How to get in touch"
-        limit={VANPOOL_MAX_LENGTHS.contactNote}
-        hint="Riders can tap phone numbers and email addresses"
-        multiline
-        minRows={2}
-      />
-      <Stack direction={{ sm: 'row' }} sx={{ columnGap: 2 }}>
-        <NumberInput
-          source="seatsOpen"
-          label="Open seats"
-          min={1}
-          validate={[required(), minValue(1), maxValue(MAX_SEAT_COUNT)]}
+    <EnterKeyGuard>
+      <RecordForm
+        defaultValues={defaultValues}
+        aside={<OpeningAlertPreview isSaved={isSaved} />}
+        saveLabel={isSaved ? 'Save changes' : 'Publish opening'}
+        secondaryActions={isSaved && deleteButton}
+      >
+        <Stack direction={{ sm: 'row' }} sx={{ columnGap: 2 }}>
+          <CountedTextInput source="originArea" label="From" limit={VANPOOL_MAX_LENGTHS.area} />
+          <CountedTextInput source="destinationArea" label="To" limit={VANPOOL_MAX_LENGTHS.area} />
+        </Stack>
+        <CountedTextInput
+          source="schedule"
+          limit={VANPOOL_MAX_LENGTHS.schedule}
+          hint="The days, and when the van leaves and returns"
+          multiline
         />
-        <InstantInput source="expiresAt" label="Listed until" validate={required()} />
-      </Stack>
-      {isSaved && (
-        <BooleanInput
-          source="isFilled"
-          label="Filled"
-          helperText="A filled opening is hidden from riders."
+        <CountedTextInput
+          source="contactNote"
+          label="How to get in touch"
+          limit={VANPOOL_MAX_LENGTHS.contactNote}
+          hint="Riders can tap phone numbers and email addresses"
+          multiline
+          minRows={2}
         />
-      )}
-    </RecordForm>
+        <Stack direction={{ sm: 'row' }} sx={{ columnGap: 2 }}>
+          <NumberInput
+            source="seatsOpen"
+            label="Open seats"
+            min={1}
+            validate={[required(), minValue(1), maxValue(MAX_SEAT_COUNT)]}
+          />
+          <InstantInput source="expiresAt" label="Listed until" validate={required()} />
+        </Stack>
+        {isSaved && (
+          <BooleanInput
+            source="isFilled"
+            label="Filled"
+            helperText="A filled opening is hidden from riders."
+          />
+        )}
+      </RecordForm>
+    </EnterKeyGuard>
   );
 }
