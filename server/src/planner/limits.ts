@@ -14,7 +14,7 @@ export const MAX_TRANSFER_COUNT = 4;
 export const MAX_TRANSFER_WAIT_SECONDS = 3 * HOUR_SECONDS;
 export const MAX_BLOCK_LAYOVER_SECONDS = 15 * MINUTE_SECONDS;
 /** The search ignores a journey that saves transfers but ends this much later than the best. */
-export const MAX_DETOUR_SECONDS = 30 * MINUTE_SECONDS;
+export const MAX_DETOUR_SECONDS = 20 * MINUTE_SECONDS;
 
 export const PARKING_SECONDS = 5 * MINUTE_SECONDS;
 export const MAX_LOT_TRAVEL_SECONDS = 45 * MINUTE_SECONDS;

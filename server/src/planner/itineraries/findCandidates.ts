@@ -104,7 +104,7 @@ export function findCandidates(
   const lastStartOffset = Math.max(...options.map((option) => getStartOffset(option, anchor)));
   const lastEndOffset = Math.max(...options.map((option) => getEndOffset(option, anchor)));
   const alternativeLimits = {
-    lastStartOffset: Math.min(lastStartOffset + MAX_DETOUR_SECONDS / 2, MAX_WINDOW_SECONDS),
+    lastStartOffset: Math.min(lastStartOffset + MAX_DETOUR_SECONDS, MAX_WINDOW_SECONDS),
     maxEndOffset: Math.min(lastEndOffset + MAX_DETOUR_SECONDS, maxEndOffset),
   };
   function searchAlternative(otherEnds: TripEnds | undefined): Itinerary[] {

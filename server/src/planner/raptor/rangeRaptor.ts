@@ -3,9 +3,11 @@ import { MAX_DETOUR_SECONDS, MINUTE_SECONDS } from '../limits.ts';
 import type { Timetable } from '../timetable/timetable.ts';
 import type { IndexSet } from './IndexSet.ts';
 import { type Journey, traceJourney } from './journey.ts';
+import { computeLowerBounds } from './lowerBounds.ts';
 import { scanLines } from './scanLines.ts';
 import {
   createSearchState,
+  isTooLate,
   NONE,
   resetSearchState,
   type Round,
@@ -29,27 +31,45 @@ export interface RangeRequest {
 
 const getSearchState = memoize(createSearchState);
 
+/** Successive searches for one trip reuse the bounds, which hold for any subset of their links. */
+function prepareLowerBounds(state: SearchState, request: RangeRequest): void {
+  if (request.egress.every((link) => state.boundedLinks.has(link))) return;
+
+  if (request.firstStartTime === request.lastStartTime) {
+    // A single iteration does not repay the cost of computing the bounds.
+    state.remainingSeconds.fill(0);
+    state.boundedLinks.clear();
+  } else {
+    state.remainingSeconds.set(state.egressSeconds);
+    computeLowerBounds(state.timetable, state.remainingSeconds);
+    state.boundedLinks = new Set(request.egress);
+  }
+}
+
 function reachAccessNodes(state: SearchState, access: NodeLink[], startTime: number): void {
-  const [{ readyTimes }] = state.rounds;
+  const [round] = state.rounds;
   for (const { node, durationSeconds } of access) {
-    readyTimes[node] = startTime + durationSeconds;
-    state.readyNodes.add(node);
+    const time = startTime + durationSeconds;
+    if (!isTooLate(state, round, node, time)) {
+      round.readyTimes[node] = time;
+      state.readyNodes.add(node);
+    }
   }
 }
 
 function relaxTransfers(state: SearchState, round: Round, nextRound: Round): void {
-  const { arrivedNodes, readyNodes, remainingSeconds } = state;
+  const { arrivedNodes, readyNodes } = state;
   const { offsets, nodes, durations } = state.timetable.transfers;
-  const { readyTimes, readySources, endTimeLimit } = nextRound;
+  const { readyTimes, readySources } = nextRound;
   for (let rank = 0; rank < arrivedNodes.size; rank++) {
     const fromNode = arrivedNodes.values[rank];
     const arrivalTime = round.arrivalTimes[fromNode];
-    if (arrivalTime + remainingSeconds[fromNode] >= endTimeLimit) continue;
+    if (isTooLate(state, nextRound, fromNode, arrivalTime)) continue;
 
     for (let index = offsets[fromNode], end = offsets[fromNode + 1]; index < end; index++) {
       const node = nodes[index];
       const time = arrivalTime + durations[index];
-      if (time < readyTimes[node] && time + remainingSeconds[node] < endTimeLimit) {
+      if (time < readyTimes[node] && !isTooLate(state, nextRound, node, time)) {
         readyTimes[node] = time;
         readySources[node] = fromNode;
         readyNodes.add(node);
@@ -115,7 +135,7 @@ export function searchRange(timetable: Timetable, request: RangeRequest): Journe
   for (const { node, durationSeconds } of egress) {
     state.egressSeconds[node] = durationSeconds;
   }
-  state.remainingSeconds.fill(Math.min(...egress.map((link) => link.durationSeconds)));
+  prepareLowerBounds(state, request);
 
   // Each iteration starts earlier and keeps the times of the previous ones as upper bounds.
   const journeys: Journey[] = [];

@@ -1,13 +1,28 @@
 import { canAlight, canBoard } from '../network/patterns.ts';
-import { findEarliestRun, getArrivalTime, getLine, type Line } from '../timetable/timetable.ts';
-import { type Round, type SearchState, STAYED_ON_BOARD } from './searchState.ts';
+import {
+  findEarliestRun,
+  getArrivalTime,
+  getDepartureTime,
+  getLine,
+  type Line,
+} from '../timetable/timetable.ts';
+import {
+  isTooLate,
+  type Round,
+  type SearchState,
+  STAYED_ON_BOARD,
+  UNREACHED,
+} from './searchState.ts';
 
-function queueLines(state: SearchState): void {
+function queueLines(state: SearchState, round: Round): void {
   const { readyNodes, queuedLines, firstPositions, lastPositions } = state;
   const { offsets, lineIndexes, positions } = state.timetable.boardings;
   for (let rank = 0; rank < readyNodes.size; rank++) {
     const node = readyNodes.values[rank];
+    const readyTime = round.readyTimes[node];
     for (let index = offsets[node], end = offsets[node + 1]; index < end; index++) {
+      if (readyTime > round.usefulReadyTimes[index]) continue;
+
       const lineIndex = lineIndexes[index];
       const position = positions[index];
       if (!queuedLines.has(lineIndex)) {
@@ -32,14 +47,13 @@ function rideRun(
   boardPosition: number,
   lastPosition: number,
 ): void {
-  const { timetable, egressSeconds, remainingSeconds } = state;
+  const { timetable, egressSeconds } = state;
   const { arrivalTimes } = round;
   for (let position = boardPosition + 1; position <= lastPosition; position++) {
     const node = line.nodes[position];
     const time = getArrivalTime(timetable, line, run, position);
-    if (time >= round.endTimeLimit) return;
+    if (isTooLate(state, round, node, time)) return;
     if (time >= arrivalTimes[node] || !canAlight(line, position)) continue;
-    if (time + remainingSeconds[node] >= round.endTimeLimit) continue;
 
     arrivalTimes[node] = time;
     round.runs[node] = run;
@@ -62,7 +76,8 @@ function rideContinuations(state: SearchState, round: Round, run: number, boardP
   for (const nextRun of nextRuns) {
     const line = getLine(timetable, nextRun);
     if (seatedRideCounts[nextRun] <= round.rideCount) continue;
-    if (getArrivalTime(timetable, line, nextRun, 1) >= round.endTimeLimit) continue;
+    if (isTooLate(state, round, line.nodes[1], getArrivalTime(timetable, line, nextRun, 1)))
+      continue;
 
     seatedRideCounts[nextRun] = round.rideCount;
     state.seatedSourceRuns[nextRun] = run;
@@ -75,6 +90,7 @@ function rideContinuations(state: SearchState, round: Round, run: number, boardP
 function scanLine(state: SearchState, round: Round, lineIndex: number): void {
   const { timetable, readyNodes } = state;
   const line = timetable.lines[lineIndex];
+  const boardingIndexes = timetable.boardings.indexesByLine[lineIndex];
   const lastReadyPosition = state.lastPositions[lineIndex];
   let run = line.endRun;
   let boardPosition = 0;
@@ -84,7 +100,12 @@ function scanLine(state: SearchState, round: Round, lineIndex: number): void {
     if (!readyNodes.has(node) || !canBoard(line, position)) continue;
 
     const earlierRun = findEarliestRun(timetable, line, position, round.readyTimes[node], run);
+    round.usefulReadyTimes[boardingIndexes[position]] =
+      earlierRun === line.firstRun
+        ? -UNREACHED
+        : getDepartureTime(timetable, line, earlierRun - 1, position);
     if (earlierRun === run) continue;
+
     if (run !== line.endRun) rideRun(state, round, line, run, boardPosition, position);
     run = earlierRun;
     boardPosition = position;
@@ -95,7 +116,8 @@ function scanLine(state: SearchState, round: Round, lineIndex: number): void {
   rideRun(state, round, line, run, boardPosition, lastPosition);
   // A later run of the line may continue onto a line that the earliest run does not.
   for (let laterRun = run; laterRun < line.endRun; laterRun++) {
-    if (getArrivalTime(timetable, line, laterRun, lastPosition) >= round.endTimeLimit) break;
+    const endTime = getArrivalTime(timetable, line, laterRun, lastPosition);
+    if (isTooLate(state, round, line.nodes[lastPosition], endTime)) break;
     rideContinuations(state, round, laterRun, boardPosition);
   }
 }
@@ -103,7 +125,7 @@ function scanLine(state: SearchState, round: Round, lineIndex: number): void {
 /** Boards every line at `state.readyNodes`, and collects improvements in `state.arrivedNodes`. */
 export function scanLines(state: SearchState, round: Round): void {
   const { queuedLines } = state;
-  queueLines(state);
+  queueLines(state, round);
   for (let rank = 0; rank < queuedLines.size; rank++) {
     scanLine(state, round, queuedLines.values[rank]);
   }

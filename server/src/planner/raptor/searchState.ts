@@ -16,6 +16,8 @@ export interface Round {
   readyTimes: Int32Array;
   /** The node at which the previous ride ended. */
   readySources: Int32Array;
+  /** Indexed by boarding: a later ready time catches no run that the round has not yet ridden. */
+  usefulReadyTimes: Int32Array;
   /** When the rider alights from the ride. */
   arrivalTimes: Int32Array;
   runs: Int32Array;
@@ -35,6 +37,8 @@ export interface SearchState {
   egressSeconds: Int32Array;
   /** Indexed by node: a lower bound of the time from there to the destination. */
   remainingSeconds: Int32Array;
+  /** The egress links from which `remainingSeconds` was computed. */
+  boundedLinks: Set<object>;
   readyNodes: IndexSet;
   arrivedNodes: IndexSet;
   queuedLines: IndexSet;
@@ -56,6 +60,7 @@ export function createSearchState(timetable: Timetable): SearchState {
       rideCount: index + 1,
       readyTimes: new Int32Array(nodeCount),
       readySources: new Int32Array(nodeCount),
+      usefulReadyTimes: new Int32Array(timetable.boardings.positions.length),
       arrivalTimes: new Int32Array(nodeCount),
       runs: new Int32Array(nodeCount),
       boardPositions: new Int32Array(nodeCount),
@@ -65,6 +70,7 @@ export function createSearchState(timetable: Timetable): SearchState {
     })),
     egressSeconds: new Int32Array(nodeCount),
     remainingSeconds: new Int32Array(nodeCount),
+    boundedLinks: new Set(),
     readyNodes: new IndexSet(nodeCount),
     arrivedNodes: new IndexSet(nodeCount),
     queuedLines: new IndexSet(lines.length),
@@ -79,10 +85,16 @@ export function createSearchState(timetable: Timetable): SearchState {
 export function resetSearchState(state: SearchState, maxEndTime: number): void {
   for (const round of state.rounds) {
     round.readyTimes.fill(UNREACHED);
+    round.usefulReadyTimes.fill(UNREACHED);
     round.arrivalTimes.fill(UNREACHED);
     round.endTimeLimit = Math.min(maxEndTime + 1, UNREACHED);
     round.endNode = NONE;
   }
   state.egressSeconds.fill(UNREACHED);
   state.seatedRideCounts.fill(MAX_RIDE_COUNT + 1);
+}
+
+/** True if a rider who is at `node` at `time` cannot improve on the round's best journey. */
+export function isTooLate(state: SearchState, round: Round, node: number, time: number): boolean {
+  return time + state.remainingSeconds[node] >= round.endTimeLimit;
 }

@@ -18,11 +18,13 @@ export function buildBoardingTable(lines: StopSequence[], nodeCount: number): Bo
 
   const lineIndexes = new Int32Array(offsets[nodeCount]);
   const positions = new Int32Array(offsets[nodeCount]);
+  const indexesByLine = lines.map((line) => new Int32Array(line.nodes.length).fill(-1));
   const nextIndexes = offsets.slice();
   forEachBoarding((node, lineIndex, position) => {
     const index = nextIndexes[node]++;
     lineIndexes[index] = lineIndex;
     positions[index] = position;
+    indexesByLine[lineIndex][position] = index;
   });
-  return { offsets, lineIndexes, positions };
+  return { offsets, lineIndexes, positions, indexesByLine };
 }

@@ -15,6 +15,8 @@ export interface BoardingTable {
   offsets: Int32Array;
   lineIndexes: Int32Array;
   positions: Int32Array;
+  /** For each line and position, the index of its entry, or -1 if a rider cannot board there. */
+  indexesByLine: Int32Array[];
 }
 
 /** What the search reads. It is immutable, and a run is an index into the `run*` arrays. */
