@@ -1,6 +1,7 @@
 import type { NetworkService } from '../../src/services/network';
 import type { Services } from '../../src/services/services';
 import { createFakeBackgroundTask, createMemoryStorage, type FakeClock } from './device';
+import { FakePushService } from './FakePushService';
 import { createFakeLinks } from './links';
 import { createFakeLocation } from './location';
 import { createFakeMap } from './map';
@@ -24,6 +25,7 @@ export function createFakeServices({
   sendRequest,
   showPermissionPrompt,
 }: FakeServiceOptions) {
+  const notifications = createFakeNotifications(scenario, showPermissionPrompt);
   return {
     backgroundTask: createFakeBackgroundTask(),
     clock,
@@ -34,7 +36,8 @@ export function createFakeServices({
     location: createFakeLocation(scenario, showPermissionPrompt),
     map: createFakeMap(),
     network: createFakeNetwork(scenario, sendRequest),
-    notifications: createFakeNotifications(scenario, showPermissionPrompt),
+    notifications,
+    push: new FakePushService(notifications),
     splash: { async hide() {} },
     storage: createMemoryStorage(),
   } satisfies Services;

@@ -1,4 +1,5 @@
 import { version } from '../../package.json';
+import { PollingPushService } from '../../src/alerts/polling/PollingPushService';
 import type { Program } from '../../src/api/generated';
 import type { Coordinate } from '../../src/lib/coordinate';
 import type { KeyValueStorage } from '../../src/services/device';
@@ -67,7 +68,7 @@ export async function createPreviewDevice(settings: PreviewSettings) {
       }),
   });
 
-  const services: Services = {
+  const deviceServices = {
     ...fakes,
     configuration: { ...fakes.configuration, apiUrl: API_URL, appVersion: version },
     datePicker: { DateTimeField: BrowserDateTimeField },
@@ -75,6 +76,7 @@ export async function createPreviewDevice(settings: PreviewSettings) {
     // Each API has its own storage, so that neither shows the other's cached content.
     storage: createBrowserStorage(settings.api),
   };
+  const services: Services = { ...deviceServices, push: new PollingPushService(deviceServices) };
 
   return { settings, scenario, fixtureApi, permissionPrompt, fakes, services };
 }

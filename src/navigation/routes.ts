@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
+import type { NewsPost } from '../api/generated';
 import type { Waypoint } from '../lib/waypoint';
 import type { PlacePurpose } from '../store/places';
 
@@ -24,6 +25,12 @@ export type RootStackParamList = {
   LotDetail: { lotId: string };
   PlaceSearch: { purpose: PlacePurpose };
   MapPicker: { purpose: PlacePurpose };
+  /** `listedPost` is shown until the server's copy arrives. */
+  NewsDetail: { postId: string; listedPost?: NewsPost };
+  Notifications: undefined;
+  Vanpools: undefined;
+  Feedback: undefined;
+  About: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<

@@ -12,6 +12,7 @@ import type { LocationService } from './location';
 import type { MapService } from './map';
 import type { NetworkService } from './network';
 import type { NotificationService } from './notifications';
+import type { PushService } from './push';
 
 /** Everything that the app needs from the device. The entry point passes it to `App`. */
 export interface Services {
@@ -25,6 +26,7 @@ export interface Services {
   map: MapService;
   network: NetworkService;
   notifications: NotificationService;
+  push: PushService;
   splash: SplashService;
   storage: KeyValueStorage;
 }

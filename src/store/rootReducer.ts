@@ -2,6 +2,7 @@ import { combineReducers, type Reducer } from '@reduxjs/toolkit';
 
 import { api } from '../api/generated';
 import type { KeyValueStorage } from '../services/device';
+import { alertsPersistence, alertsSlice } from './alerts';
 import type { CacheState } from './cache/createResource';
 import {
   airResource,
@@ -11,6 +12,7 @@ import {
   vanpoolsResource,
 } from './cache/resources';
 import { devicePersistence, deviceSlice } from './device';
+import { feedbackPersistence, feedbackSlice } from './feedback/slice';
 import { lifecycleSlice } from './lifecycle';
 import { locationSlice } from './location';
 import { lotsSlice } from './lots';
@@ -35,8 +37,10 @@ export function createRootReducer(storage: KeyValueStorage) {
 
   return combineReducers({
     [api.reducerPath]: api.reducer,
+    alerts: persist(alertsSlice, alertsPersistence),
     cache,
     device: persist(deviceSlice, devicePersistence),
+    feedback: persist(feedbackSlice, feedbackPersistence),
     lifecycle: lifecycleSlice.reducer,
     location: locationSlice.reducer,
     lots: lotsSlice.reducer,

@@ -3,6 +3,7 @@ import type { Scenario } from '../../fakes/scenario';
 import type { PreviewDevice } from '../createPreviewDevice';
 import { coordinateTextSchema, saveSetting } from '../settings';
 import { useObservable } from '../useObservable';
+import { PublishControls } from './PublishControls';
 import { Select } from './Select';
 
 const permissionOptions = { undetermined: 'Not asked yet', granted: 'Allowed', denied: 'Denied' };
@@ -100,6 +101,8 @@ export function ScenarioPanel({ device }: { device: PreviewDevice }) {
           {...getSelectProps('apiBehavior')}
         />
       </fieldset>
+
+      <PublishControls device={device} />
 
       <fieldset>
         <legend>Display</legend>

@@ -1,1 +1,67 @@
-export const air = { title: 'Air quality' } as const;
+export const air = {
+  title: 'Air quality',
+  loading: 'Loading the forecast',
+  offlineTitle: 'Forecast unavailable offline',
+  empty: {
+    title: 'No forecast yet',
+    message: "Tomorrow's forecast usually arrives in the afternoon.",
+  },
+  notPosted: "Tomorrow's forecast not yet posted",
+  expected: "Tomorrow's forecast usually arrives in the afternoon.",
+  latest: 'Latest',
+  actionDay: 'Action day',
+  aqi: 'AQI {{aqi}}',
+  noAqi: 'No AQI number issued',
+  beyondScale: 'Beyond the AQI scale',
+  mainPollutant: 'Main pollutant: {{pollutant}}',
+  todayChip: "Today's air quality: {{forecast}}",
+  history_one: 'Last forecast',
+  history_other: 'Last {{count}} forecasts',
+  source: { title: 'Source', credit: 'Forecast for {{region}}, through AirNow' },
+  categories: {
+    Good: { short: 'Good', full: 'Good' },
+    Moderate: { short: 'Moderate', full: 'Moderate' },
+    USG: { short: 'USG', full: 'Unhealthy for Sensitive Groups' },
+    Unhealthy: { short: 'Unhealthy', full: 'Unhealthy' },
+    VeryUnhealthy: { short: 'Very Unhealthy', full: 'Very Unhealthy' },
+    Hazardous: { short: 'Hazardous', full: 'Hazardous' },
+  },
+  headlines: {
+    Good: 'Clean air',
+    Moderate: 'Fine for most people',
+    USG: 'Unhealthy for Sensitive Groups',
+    Unhealthy: 'Unhealthy for everyone',
+    VeryUnhealthy: 'A health risk for everyone',
+    Hazardous: 'A health emergency',
+  },
+  pollutants: { ozone: 'Ozone', particles: 'PM2.5', other: 'Other' },
+  guidance: {
+    title: 'What to do',
+    categories: {
+      Good: "Enjoy the outdoors. It's a great day to walk or bike to your stop.",
+      Moderate:
+        'Most people can carry on as usual. If you are unusually sensitive to {{cause}}, ease off long or hard activity outdoors.',
+      USG: '{{groups}}: keep outdoor activity short and easy.',
+      Unhealthy: '{{groups}}: avoid hard activity outdoors. Everyone else: cut back on it.',
+      VeryUnhealthy:
+        "{{groups}}: don't be active outdoors. Everyone else: avoid exerting yourself outside.",
+      Hazardous: 'Nobody should be active outdoors. Stay inside as much as you can.',
+    },
+    causes: { ozone: 'ozone', particles: 'particle pollution', other: 'air pollution' },
+    groups: {
+      ozone: 'Children, older adults, people with lung disease and anyone active outdoors',
+      particles: 'Children, older adults and people with heart or lung disease',
+      other: 'Children, older adults and people with lung disease',
+    },
+    ozoneTiming: 'Ozone is usually lower in the morning.',
+    actionDay: "It's an action day. Taking transit or sharing a ride helps clear the air.",
+  },
+  explanation: {
+    title: 'What is the AQI?',
+    text: 'The Air Quality Index rates outdoor air from 0 to 500. The higher the number, the greater the risk to your health.',
+    range: '{{min}}–{{max}}',
+    openRange: '{{min}}+',
+    spokenRange: '{{category}}: {{min}} to {{max}}',
+    spokenOpenRange: '{{category}}: {{min}} and above',
+  },
+} as const;

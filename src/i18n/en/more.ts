@@ -1,1 +1,16 @@
-export const more = { title: 'More' } as const;
+export const more = {
+  title: 'More',
+  sections: { commute: 'Your commute', appearance: 'Appearance', help: 'Help and information' },
+  vanpools_zero: 'Share a ride to work',
+  vanpools_one: '{{count}} vanpool has room',
+  vanpools_other: '{{count}} vanpools have room',
+  notifications_zero: 'Vanpool, air quality and news alerts',
+  notifications_one: '{{count}} alert on',
+  notifications_other: '{{count}} alerts on',
+  feedback_zero: 'Report a problem or suggest an idea',
+  feedback_one: '{{count}} message not sent yet',
+  feedback_other: '{{count}} messages not sent yet',
+  about: 'The program, contacts and privacy',
+  theme: { label: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
+  version: 'Lotline {{version}}',
+} as const;

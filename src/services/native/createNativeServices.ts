@@ -27,5 +27,5 @@ export function createNativeServices() {
     notifications: createNotificationService(),
     splash: { hide: () => BootSplash.hide({ fade: true }) },
     storage: createAsyncStorage('lotline'),
-  } satisfies Services;
+  } satisfies Omit<Services, 'push'>;
 }

@@ -6,6 +6,7 @@ import { Card, Icon, IconButton, Text, Touchable } from '../../../components';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { searchedPlaceCleared } from '../../../store/lots';
 import { sizes, spacing } from '../../../theme';
+import { TodayAqiChip } from '../../air/TodayAqiChip';
 
 export function LotSearchBar() {
   const { t } = useTranslation();
@@ -39,7 +40,9 @@ export function LotSearchBar() {
           accessibilityLabel={t('lots.clearPlace')}
           onPress={() => dispatch(searchedPlaceCleared())}
         />
-      ) : null}
+      ) : (
+        <TodayAqiChip />
+      )}
     </Card>
   );
 }

@@ -1,0 +1,42 @@
+export const feedback = {
+  title: 'Feedback',
+  introduction: 'Found a problem or have an idea? Your message goes to the people who run Lotline.',
+  category: 'Category',
+  categories: { Bug: 'Bug', Suggestion: 'Suggestion', Other: 'Other' },
+  message: {
+    label: 'Message',
+    placeholders: {
+      Bug: 'What happened, and what did you expect?',
+      Suggestion: 'What would make your commute easier?',
+      Other: "What's on your mind?",
+    },
+    tooShort: 'Write at least {{min}} characters',
+    tooLong: 'Keep it to {{max}} characters or fewer',
+    counter: '{{length}} / {{max}}',
+  },
+  replyEmail: {
+    label: 'Reply email (optional)',
+    placeholder: 'you@example.com',
+    hint: 'Only if you would like an answer',
+    invalid: 'Enter an address like you@example.com',
+  },
+  send: 'Send',
+  confirmation: {
+    title: 'Thanks for your feedback',
+    sent: 'Your message has reached us.',
+    queued: "Your message is saved on this phone. We'll send it as soon as we can.",
+    failed: "We couldn't send your message. It's saved below, where you can try again.",
+    done: 'Done',
+    writeAnother: 'Write another message',
+  },
+  history: 'Your messages',
+  statuses: { sending: 'Sending', queued: 'Queued', sent: 'Sent', failed: 'Failed' },
+  notes: {
+    offline: "Will send when you're back online",
+    rateLimited: 'Please try later',
+    rateLimitedDetail: "You've sent several messages this hour. We'll send this one at {{time}}.",
+    retry: "Couldn't send. Trying again at {{time}}",
+    failed: "We couldn't send this after several tries.",
+  },
+  spokenItem: '{{category}}, {{status}}, {{date}}: {{message}}',
+} as const;
