@@ -16,7 +16,6 @@ CREATE TABLE "air_forecasts" (
 	"action_day" boolean NOT NULL,
 	"agency" text NOT NULL,
 	"fetched_at" timestamp with time zone NOT NULL,
-	"alerted_category" text,
 	"version" integer DEFAULT 1 NOT NULL
 );
 --> statement-breakpoint
@@ -34,6 +33,7 @@ CREATE TABLE "alerts" (
 	"sequence" integer NOT NULL,
 	"title" text NOT NULL,
 	"body" text NOT NULL,
+	"air_category" text,
 	"staff_name" text,
 	"send_at" timestamp with time zone NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL,
