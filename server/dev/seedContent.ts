@@ -12,7 +12,11 @@ import { SAMPLE_OPENINGS } from './sample-content/vanpoolOpenings.ts';
 const FORECAST_DAY_OFFSETS = [-6, -5, -4, -3, -2, -1, 0];
 
 /** Fills a database that has no news with sample content, dated from the clock. Alerts nobody. */
-export async function seedContent({ clock, config, database }: AppDependencies): Promise<void> {
+export async function seedContent({
+  clock,
+  config,
+  database,
+}: Pick<AppDependencies, 'clock' | 'config' | 'database'>): Promise<void> {
   if ((await database.$count(newsPosts)) > 0) return;
 
   const nowMs = clock.now();

@@ -1,5 +1,3 @@
-import { secureHeaders } from 'hono/secure-headers';
-
 import { createAdminRoutes } from './admin/routes.ts';
 import { createAirRoutes } from './air/routes.ts';
 import { createAlertRoutes } from './alerts/routes.ts';
@@ -25,7 +23,7 @@ export function createApp(dependencies: AppDependencies) {
   const { config, logger } = dependencies;
   const app = createRouter();
 
-  app.use(logRequests(logger), secureHeaders(), limitRequestRate(config));
+  app.use(logRequests(logger), limitRequestRate(config));
   app.on(['POST', 'PUT'], ['/feedback', '/devices/*'], limitBodySize(MAX_RIDER_BODY_BYTES));
   app.onError(createErrorHandler(logger));
   app.notFound((context) => {

@@ -14,6 +14,7 @@ import {
   type AppDependencies,
   type EntryDependencies,
 } from './dependencies.ts';
+import { addSecurityHeaders } from './http/securityHeaders.ts';
 import { startJobs } from './jobs/startJobs.ts';
 
 const DRAIN_TIMEOUT_MS = 20_000;
@@ -62,7 +63,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   const server = createServer(
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-    getRequestListener(buildApp(dependencies).fetch),
+    addSecurityHeaders(getRequestListener(buildApp(dependencies).fetch)),
   );
   await listen(server, entry.config.host, entry.config.port);
   await initialize?.(dependencies);

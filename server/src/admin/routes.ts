@@ -1,5 +1,6 @@
 import type { MiddlewareHandler } from 'hono';
 import { csrf } from 'hono/csrf';
+import { secureHeaders } from 'hono/secure-headers';
 
 import { createForecastAdminRoutes } from '../air/adminRoutes.ts';
 import { createAlertAdminRoutes } from '../alerts/adminRoutes.ts';
@@ -56,6 +57,7 @@ export function createAdminRoutes(dependencies: AppDependencies) {
   api.route('/', createAuditAdminRoutes(dependencies));
 
   const router = createRouter();
+  router.use('/admin/*', secureHeaders({ strictTransportSecurity: false, xFrameOptions: 'DENY' }));
   router.route('/admin/api', api);
   router.route('/admin/auth', createAuthRoutes(auth, dependencies));
   router.route('/', createStaticRoutes(config.adminDirectory));

@@ -30,17 +30,20 @@ interface CacheEntry {
 type JsonResponse<Value> = Response & TypedResponse<JSONParsed<Value>, 200, 'json'>;
 
 function createResponse(context: Context, entry: CacheEntry): Response {
-  const headers = { ETag: entry.etag, 'Cache-Control': 'no-cache', Vary: 'Accept-Encoding' };
+  const headers: Record<string, string> = {
+    ETag: entry.etag,
+    'Cache-Control': 'no-cache',
+    Vary: 'Accept-Encoding',
+  };
   if (context.req.header('If-None-Match')?.includes(entry.etag)) {
     return new Response(null, { status: 304, headers });
   }
-  const jsonHeaders = { ...headers, 'Content-Type': 'application/json' };
+  headers['Content-Type'] = 'application/json';
   if (context.req.header('Accept-Encoding')?.includes('gzip')) {
-    return new Response(entry.gzipBody, {
-      headers: { ...jsonHeaders, 'Content-Encoding': 'gzip' },
-    });
+    headers['Content-Encoding'] = 'gzip';
+    return new Response(entry.gzipBody, { headers });
   }
-  return new Response(entry.body, { headers: jsonHeaders });
+  return new Response(entry.body, { headers });
 }
 
 /** Keeps JSON responses serialized and compressed until one of `eventNames` is published. */

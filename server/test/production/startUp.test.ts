@@ -67,3 +67,14 @@ test('serves the admin tool under a content security policy', async () => {
   expect(await response.text()).toContain('<title>Lotline admin</title>');
   expect(response.headers.get('Content-Security-Policy')).toContain("default-src 'self'");
 });
+
+test('API responses have security headers', async () => {
+  const server = await startServerProcess(await createTestDatabase());
+
+  const { headers } = await server.send('GET', '/news');
+
+  expect(Object.fromEntries(headers)).toMatchObject({
+    'strict-transport-security': 'max-age=15552000',
+    'x-content-type-options': 'nosniff',
+  });
+});
