@@ -78,6 +78,14 @@ function createAdminTheme(mode: 'light' | 'dark'): Theme {
         defaultProps: { disableElevation: true },
         styleOverrides: { root: { minHeight: 40, paddingInline: 16, fontSize: 14 } },
       },
+      MuiFormHelperText: { styleOverrides: { root: { marginBottom: 6 } } },
+      MuiAlert: {
+        styleOverrides: {
+          standard: ({ ownerState: { severity = 'success' }, theme }) => ({
+            backgroundColor: alpha(theme.palette[severity].main, 0.1),
+          }),
+        },
+      },
       MuiChip: { styleOverrides: { root: { fontWeight: 600 } } },
       MuiOutlinedInput: { styleOverrides: { root: { backgroundColor: tokens.card } } },
       MuiTableCell: {
