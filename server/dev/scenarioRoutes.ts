@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createRoute, z } from '@hono/zod-openapi';
 
 import { getCategory, MAX_AQI } from '../src/air/category.ts';
-import { draftForecastAlert, recordAlertedCategory } from '../src/air/forecastAlerts.ts';
+import { draftForecastAlert } from '../src/air/forecastAlerts.ts';
 import { storeStaffForecast } from '../src/air/queries.ts';
 import { getLocalTime } from '../src/air/schedule.ts';
 import { countAlerts, createAlert } from '../src/alerts/outbox.ts';
@@ -63,7 +63,6 @@ export function createScenarioRoutes({ clock, config, database, logger }: AppDep
       const draft = draftForecastAlert({ ...forecast, alertedCategory: null }, config.timeZone);
       const sequence = (await countAlerts(transaction, draft)) + 1;
       await createAlert(transaction, draft, nowMs, { sequence });
-      await recordAlertedCategory(transaction, forecast);
     });
     return context.json({ id: tomorrow }, 201);
   });

@@ -83,7 +83,7 @@ function SaveNotice({ takenDates }: { takenDates: string[] }) {
       return `Riders were told “${CATEGORY_NAMES[alertedCategory]}”. Saving updates the app and sends nothing. You can then send a correction from the list.`;
     }
     return isTomorrow
-      ? `Saving sends tomorrow’s alert to ${recipients} with air quality alerts turned on.`
+      ? `Saving sends tomorrow’s alert to ${recipients} with air quality alerts turned on, unless it has already gone out.`
       : 'Saving updates the app and sends no alert.';
   }
 

@@ -60,7 +60,7 @@ export function PostPreview() {
                 }}
               >
                 <OpenInNewIcon fontSize="small" />
-                <Typography sx={{ fontWeight: 700 }}>{new URL(post.link).hostname}</Typography>
+                <Typography sx={{ fontWeight: 700 }}>Open link</Typography>
               </Stack>
             )}
           </Stack>

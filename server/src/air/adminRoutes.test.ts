@@ -119,6 +119,16 @@ test('deleting a staff forecast lets the agency’s return without a second aler
   expect(await device.receiveAlerts()).toEqual([]);
 });
 
+test('a worse forecast that replaces a deleted one is reported as worsened', async () => {
+  const { staff } = await setUp();
+  await staff.post(FORECASTS_PATH, createForecast({ aqi: 20 }));
+  await staff.delete(TOMORROW_PATH);
+
+  await staff.post(FORECASTS_PATH, createForecast({ aqi: 160 }));
+
+  expect((await staff.get('/admin/api/forecast-status')).body.worsenedDates).toEqual([TOMORROW]);
+});
+
 test('"Fetch now" works outside the scheduled hours', async () => {
   const { clock, source, staff } = await setUp();
   source.listForecasts = () => [createForecast()];

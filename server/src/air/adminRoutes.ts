@@ -19,10 +19,16 @@ import {
 import { describeLevel, getCategory } from './category.ts';
 import { checkForecasts } from './checkForecasts.ts';
 import { alertForecastIfDue } from './forecastAlerts.ts';
-import { deleteForecast, getForecastForUpdate, storeStaffForecast } from './queries.ts';
+import {
+  deleteForecast,
+  getForecastForUpdate,
+  selectForecasts,
+  storeStaffForecast,
+  type AirForecast,
+} from './queries.ts';
 import { getLocalTime } from './schedule.ts';
 import { getForecastStatus } from './status.ts';
-import { airForecasts, type AirForecast } from './tables.ts';
+import { airForecasts } from './tables.ts';
 
 function toAdminForecast({ alertedCategory, ...fields }: AirForecast) {
   return { id: fields.forecastDate, ...fields, alertedCategory: alertedCategory ?? undefined };
@@ -51,9 +57,7 @@ export function createForecastAdminRoutes(dependencies: AppDependencies) {
     const columns = { id: airForecasts.forecastDate, forecastDate: airForecasts.forecastDate };
     const { orderBy, limit, offset } = getPageClauses(context.req.valid('query'), columns);
     const [forecasts, totalCount] = await Promise.all([
-      database
-        .select()
-        .from(airForecasts)
+      selectForecasts(database)
         .orderBy(...orderBy)
         .limit(limit)
         .offset(offset),

@@ -4,8 +4,9 @@ import { Temporal } from 'temporal-polyfill';
 import { createAlert, type AlertDraft } from '../alerts/outbox.ts';
 import type { Queryable } from '../db/database.ts';
 import { CATEGORY_NAMES, type Pollutant } from './category.ts';
+import { selectForecasts, type AirForecast } from './queries.ts';
 import { getLocalTime, isAlertDue } from './schedule.ts';
-import { airForecasts, type AirForecast } from './tables.ts';
+import { airForecasts } from './tables.ts';
 
 const POLLUTANT_SENTENCES: Record<Pollutant, string> = {
   Ozone: 'The main pollutant is ozone.',
@@ -32,28 +33,18 @@ export function draftForecastAlert(forecast: AirForecast, timeZone: string): Ale
       ? `Correction: ${weekday}’s air is ${CATEGORY_NAMES[category]}`
       : `${weekday}’s air: ${CATEGORY_NAMES[category]}`,
     body: sentences.filter(Boolean).join(' '),
+    airCategory: category,
     expiresAt: new Date(date.add({ days: 1 }).toZonedDateTime(timeZone).epochMilliseconds),
   };
-}
-
-export async function recordAlertedCategory(transaction: Queryable, forecast: AirForecast) {
-  await transaction
-    .update(airForecasts)
-    .set({ alertedCategory: forecast.category })
-    .where(eq(airForecasts.forecastDate, forecast.forecastDate));
 }
 
 /** Creates the first alert about tomorrow's forecast, if its time has come. */
 export async function alertForecastIfDue(transaction: Queryable, nowMs: number, timeZone: string) {
   const time = getLocalTime(nowMs, timeZone);
-  const [forecast] = await transaction
-    .select()
-    .from(airForecasts)
+  const [forecast] = await selectForecasts(transaction)
     .where(eq(airForecasts.forecastDate, time.tomorrow))
     .for('update');
-  if (!forecast || !isAlertDue(forecast, time)) return;
-
-  if (await createAlert(transaction, draftForecastAlert(forecast, timeZone), nowMs)) {
-    await recordAlertedCategory(transaction, forecast);
+  if (forecast && isAlertDue(forecast, time)) {
+    await createAlert(transaction, draftForecastAlert(forecast, timeZone), nowMs);
   }
 }

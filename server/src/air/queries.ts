@@ -1,24 +1,39 @@
-import { desc, eq, gte, sql } from 'drizzle-orm';
+import { desc, eq, getTableColumns, gte, sql } from 'drizzle-orm';
 
 import { withdrawAlerts } from '../alerts/outbox.ts';
+import { alerts } from '../alerts/tables.ts';
 import type { Queryable } from '../db/database.ts';
 import { publishEvent } from '../db/events.ts';
 import { createNotFoundError } from '../http/errors.ts';
 import type { CalendarDate } from '../lib/calendar.ts';
-import { compareCategories } from './category.ts';
+import { compareCategories, type AirCategory } from './category.ts';
 import type { IssuedForecast } from './ForecastSource.ts';
-import { airForecasts, type AirForecast } from './tables.ts';
+import { airForecasts } from './tables.ts';
 
-export type ForecastValues = Omit<IssuedForecast, 'issueDate'>;
+type ForecastValues = Omit<IssuedForecast, 'issueDate'>;
+
+export type AirForecast = typeof airForecasts.$inferSelect & {
+  /** The category in the latest alert about this date, which outlasts a deleted forecast. */
+  alertedCategory: AirCategory | null;
+};
+
+/** Compared as text, since an id from a request or an alert may not be a date. */
+const FORECAST_ID = sql`to_char(${airForecasts.forecastDate}, 'YYYY-MM-DD')`;
+
+export function selectForecasts(database: Queryable) {
+  const alertedCategory = sql<AirCategory | null>`(
+    select air_category from ${alerts} where type = 'air' and content_id = ${FORECAST_ID}
+    order by sequence desc limit 1
+  )`;
+  return database.select({ ...getTableColumns(airForecasts), alertedCategory }).from(airForecasts);
+}
 
 export function listForecasts(database: Queryable, limit: number): Promise<AirForecast[]> {
-  return database.select().from(airForecasts).orderBy(desc(airForecasts.forecastDate)).limit(limit);
+  return selectForecasts(database).orderBy(desc(airForecasts.forecastDate)).limit(limit);
 }
 
 export function listForecastsFrom(database: Queryable, date: CalendarDate): Promise<AirForecast[]> {
-  return database
-    .select()
-    .from(airForecasts)
+  return selectForecasts(database)
     .where(gte(airForecasts.forecastDate, date))
     .orderBy(airForecasts.forecastDate);
 }
@@ -60,26 +75,20 @@ export async function storeStaffForecast(
   nowMs: number,
 ): Promise<AirForecast> {
   const values = { ...forecast, issueDate: null, fetchedAt: new Date(nowMs) };
-  const [storedForecast] = await transaction
+  await transaction
     .insert(airForecasts)
     .values(values)
     .onConflictDoUpdate({
       target: airForecasts.forecastDate,
       set: { ...values, version: sql`${airForecasts.version} + 1` },
-    })
-    .returning();
+    });
   await publishEvent(transaction, 'airChanged');
-  return storedForecast;
+  return getForecastForUpdate(transaction, forecast.forecastDate);
 }
 
 /** In a transaction, the row stays locked until its end. */
 export async function getForecastForUpdate(database: Queryable, id: string): Promise<AirForecast> {
-  const [forecast] = await database
-    .select()
-    .from(airForecasts)
-    // Compared as text, since `id` may not be a date.
-    .where(eq(sql`to_char(${airForecasts.forecastDate}, 'YYYY-MM-DD')`, id))
-    .for('update');
+  const [forecast] = await selectForecasts(database).where(eq(FORECAST_ID, id)).for('update');
   if (!forecast) throw createNotFoundError('forecast', id);
   return forecast;
 }

@@ -2,8 +2,7 @@ import type { AppDependencies } from '../dependencies.ts';
 import { createResponseCache } from '../http/responseCache.ts';
 import { createRouter } from '../http/router.ts';
 import { listAirForecastsRoute } from './contract.ts';
-import { listForecasts } from './queries.ts';
-import type { AirForecast } from './tables.ts';
+import { listForecasts, type AirForecast } from './queries.ts';
 
 function toPublicForecast(forecast: AirForecast) {
   const { issueDate, alertedCategory, version, ...fields } = forecast;

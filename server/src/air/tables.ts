@@ -17,8 +17,6 @@ export const airForecasts = pgTable('air_forecasts', {
   agency: text().notNull(),
   /** When the current values were stored. */
   fetchedAt: instantColumn().notNull(),
-  /** The category in the latest alert about this date. */
-  alertedCategory: text({ enum: AIR_CATEGORIES }),
   version: versionColumn(),
 });
 
@@ -34,5 +32,3 @@ export const airFetchStatus = pgTable(
   },
   (table) => [check('air_fetch_status_single_row', sql`${table.id} = 1`)],
 );
-
-export type AirForecast = typeof airForecasts.$inferSelect;

@@ -1,4 +1,4 @@
-import { draftForecastAlert, recordAlertedCategory } from '../air/forecastAlerts.ts';
+import { draftForecastAlert } from '../air/forecastAlerts.ts';
 import { getForecastForUpdate } from '../air/queries.ts';
 import type { Queryable } from '../db/database.ts';
 import type { AppDependencies } from '../dependencies.ts';
@@ -76,10 +76,6 @@ export function sendManualAlert(
       (await createAlert(transaction, draft, nowMs, { sequence, staffName: staff.name }));
     if (!alert) {
       throw new ApiError(409, 'alreadySent', 'An alert about this has just been sent.');
-    }
-    if (content.type === 'air') {
-      const forecast = await getForecastForUpdate(transaction, content.contentId);
-      await recordAlertedCategory(transaction, forecast);
     }
     await recordAudit(transaction, clock, staff, {
       resource: 'alerts',

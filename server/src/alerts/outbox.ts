@@ -16,6 +16,7 @@ export interface AlertDraft extends ContentReference {
   title: string;
   body: string;
   expiresAt: Date;
+  airCategory?: Alert['airCategory'];
 }
 
 interface AlertOptions {

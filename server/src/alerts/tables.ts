@@ -10,6 +10,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
+import { AIR_CATEGORIES } from '../air/category.ts';
 import { instantColumn } from '../db/columns.ts';
 import { ALERT_TYPES } from './PushSender.ts';
 
@@ -37,6 +38,8 @@ export const alerts = pgTable(
     sequence: integer().notNull(),
     title: text().notNull(),
     body: text().notNull(),
+    /** What an air alert told riders, to compare later revisions with. */
+    airCategory: text({ enum: AIR_CATEGORIES }),
     /** The staff member who sent it by hand. */
     staffName: text(),
     sendAt: instantColumn().notNull(),
