@@ -33,7 +33,7 @@ describe.each([
   const sample = [...addresses.houseNumbers.keys()].filter((index) => index % interval === 0);
 
   test.each(Object.keys(QUERY_FORMS))(
-    '97%% of addresses typed %s are among the first three results',
+    'of addresses typed %s, 97 in 100 are among the first three results',
     (form) => {
       const foundIndexes = sample.filter((index) => {
         const houseNumber = addresses.houseNumbers[index];

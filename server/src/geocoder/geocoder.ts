@@ -1,12 +1,12 @@
 import type { AddressData } from '../addresses/addressData.ts';
+import type { VehicleMode } from '../gtfs/feed.ts';
 import type { Coordinate } from '../lib/coordinate.ts';
 import type { StreetData } from '../streets/streetData.ts';
 import type { Place } from './contract.ts';
 
 export interface GeocoderStop extends Coordinate {
   name: string;
-  /** A vehicle mode, such as `bus` or `rail`. */
-  mode: string;
+  mode: VehicleMode;
   routeNames: string[];
 }
 

@@ -1,5 +1,10 @@
 import { PENALTY, TIE_PENALTY } from '../penalties.ts';
-import { locateAddress, locateHouseNumber, type HouseLocation } from '../sources/addresses.ts';
+import {
+  hasHouseNumber,
+  locateAddress,
+  locateHouseNumber,
+  type HouseLocation,
+} from '../sources/addresses.ts';
 import type { Gazetteer } from '../sources/Gazetteer.ts';
 import type { Landmarks } from '../sources/landmarks.ts';
 import { getCrossStreet, type Street } from '../sources/street.ts';
@@ -7,6 +12,9 @@ import type { Reading } from '../text/parseQuery.ts';
 import { findDirectionalTerm } from '../text/parseStreetName.ts';
 import type { NameScore } from '../text/scoreName.ts';
 import type { Candidate } from './candidate.ts';
+
+/** If more streets than this match, as for `900 b`, a loose match must have the very number. */
+const MAX_INEXACT_STREET_COUNT = 300;
 
 const PENALTY_BY_PRECISION: Record<HouseLocation['precision'], number> = {
   exact: 0,
@@ -50,9 +58,13 @@ function createAddressCandidate(
   };
 }
 
-export function listStreets(gazetteer: Gazetteer, { parts, city }: Reading): Candidate[] {
-  return Array.from(gazetteer.streetNames.search(parts.flat()), ([street, { penalty }]) =>
-    createStreetCandidate(gazetteer, street, city, penalty),
+export function listStreets(
+  gazetteer: Gazetteer,
+  { parts, city, isOpenEnded }: Reading,
+): Candidate[] {
+  return Array.from(
+    gazetteer.streetNames.search(parts.flat(), isOpenEnded),
+    ([street, { penalty }]) => createStreetCandidate(gazetteer, street, city, penalty),
   );
 }
 
@@ -95,12 +107,20 @@ function listAddressesByNumber(
 export function listAddresses(
   gazetteer: Gazetteer,
   houseNumber: number,
-  { parts, city }: Reading,
+  { parts, city, isOpenEnded }: Reading,
 ): Candidate[] {
   const candidates = listAddressesByNumber(gazetteer, houseNumber, parts.flat(), city);
   const unlocated: [Street, NameScore][] = [];
   let minLocatedPenalty = Infinity;
-  for (const [street, score] of gazetteer.streetNames.search(parts.flat())) {
+  const scores = gazetteer.streetNames.search(parts.flat(), isOpenEnded);
+  for (const [street, score] of scores) {
+    if (
+      scores.size > MAX_INEXACT_STREET_COUNT &&
+      score.penalty >= TIE_PENALTY &&
+      !hasHouseNumber(street, houseNumber)
+    ) {
+      continue;
+    }
     const locations = locateHouseNumber(gazetteer.addresses, street, houseNumber);
     for (const location of locations) {
       candidates.push(createAddressCandidate(gazetteer, houseNumber, location, city, score));
@@ -126,11 +146,14 @@ export function listAddresses(
 /** An empty `secondTokens` matches every cross street, as the rider has yet to type it. */
 export function listIntersections(
   gazetteer: Gazetteer,
-  firstTokens: string[],
-  secondTokens: string[],
+  [firstTokens, secondTokens]: string[][],
+  isOpenEnded: boolean,
 ): Candidate[] {
-  const firstScores = gazetteer.streetNames.search(firstTokens);
-  const secondScores = gazetteer.streetNames.search(firstScores.size > 0 ? secondTokens : []);
+  const firstScores = gazetteer.streetNames.search(firstTokens, false);
+  const secondScores = gazetteer.streetNames.search(
+    firstScores.size > 0 ? secondTokens : [],
+    isOpenEnded,
+  );
   const candidates: Candidate[] = [];
   for (const [street, { penalty }] of firstScores) {
     for (const intersection of street.intersections) {
@@ -152,8 +175,8 @@ export function listIntersections(
   return candidates;
 }
 
-export function listLandmarks({ names }: Landmarks, { parts }: Reading): Candidate[] {
-  return Array.from(names.search(parts.flat()), ([place, { penalty }]) => ({
+export function listLandmarks({ names }: Landmarks, { parts, isOpenEnded }: Reading): Candidate[] {
+  return Array.from(names.search(parts.flat(), isOpenEnded), ([place, { penalty }]) => ({
     point: place,
     penalty,
     words: [],

@@ -38,7 +38,7 @@ function listStreetsAndIntersections(gazetteer: Gazetteer, reading: Reading): Ca
   const { parts } = reading;
   const streets = parts.every((tokens) => tokens.length > 0) ? listStreets(gazetteer, reading) : [];
   return parts.length === 2
-    ? streets.concat(listIntersections(gazetteer, parts[0], parts[1]))
+    ? streets.concat(listIntersections(gazetteer, parts, reading.isOpenEnded))
     : streets;
 }
 
@@ -51,7 +51,7 @@ function listUnseparatedIntersections(gazetteer: Gazetteer, { parts }: Reading):
   const candidates = tokens
     .slice(1)
     .flatMap((_, index) =>
-      listIntersections(gazetteer, tokens.slice(0, index + 1), tokens.slice(index + 1)),
+      listIntersections(gazetteer, [tokens.slice(0, index + 1), tokens.slice(index + 1)], true),
     );
   return addPenalty(candidates, PENALTY.intersectionWithoutSeparator);
 }

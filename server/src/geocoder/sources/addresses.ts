@@ -77,6 +77,10 @@ function interpolateNumber(
   return neighbor === undefined ? undefined : locateAddress(addresses, neighbor, 'interpolated');
 }
 
+export function hasHouseNumber({ houseNumbers }: Street, houseNumber: number): boolean {
+  return houseNumbers[findLowerBound(houseNumbers, houseNumber)] === houseNumber;
+}
+
 /** Returns several locations if the street has the number in several cities, and none if unknown. */
 export function locateHouseNumber(
   addresses: AddressData,

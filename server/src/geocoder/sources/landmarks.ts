@@ -1,3 +1,4 @@
+import type { VehicleMode } from '../../gtfs/feed.ts';
 import { getDistanceMeters } from '../../lib/coordinate.ts';
 import { getOrInsert } from '../../lib/collections.ts';
 import { PointIndex } from '../../streets/PointIndex.ts';
@@ -13,14 +14,16 @@ import { tokenize } from '../text/tokenize.ts';
 const MAX_STOP_GROUP_METERS = 300;
 const MAX_LISTED_ROUTE_COUNT = 6;
 
-const STOP_LABEL_BY_MODE = new Map([
-  ['bus', 'Bus stop'],
-  ['trolleybus', 'Bus stop'],
-  ['tram', 'Light rail stop'],
-  ['subway', 'Subway station'],
-  ['rail', 'Train station'],
-  ['ferry', 'Ferry terminal'],
-]);
+const STOP_LABEL_BY_MODE: Record<VehicleMode, string> = {
+  bus: 'Bus stop',
+  tram: 'Light rail stop',
+  subway: 'Subway station',
+  rail: 'Train station',
+  ferry: 'Ferry terminal',
+  cableCar: 'Cable car stop',
+  gondola: 'Gondola station',
+  funicular: 'Funicular station',
+};
 
 /** A lot's second name ends in these, so that `gaskins park and ride` finds it. */
 const LOT_WORDS: Word[] = ['park', 'ride', 'lot'].map((term) => ({ term, role: 'base' }));
@@ -68,7 +71,7 @@ function toStopPlace(stops: GeocoderStop[]): Place {
     (unlistedCount > 0 ? ` +${unlistedCount}` : '');
   return {
     label: name,
-    detail: joinDetails(STOP_LABEL_BY_MODE.get(mode) ?? 'Transit stop', routes),
+    detail: joinDetails(STOP_LABEL_BY_MODE[mode], routes),
     kind: 'stop',
     lat,
     lng,

@@ -9,13 +9,18 @@ interface Entry<Item> {
   penalty: number;
 }
 
+/** A number or a directional's letter is a word of its own. */
+function canJoin(first: string, second: string): boolean {
+  return [first, second].every((word) => /^\D{2,}$/.test(word));
+}
+
 /** Returns the name with its two base words as one, as `meadowbridge` for Meadow Bridge Rd. */
 function findJoinedName(words: Word[]): Word[] | undefined {
   const [first, second, ...modifiers] = words;
   const isJoinable =
     second?.role === 'base' &&
     modifiers.every(({ role }) => role !== 'base') &&
-    !/\d/.test(first.term + second.term);
+    canJoin(first.term, second.term);
   return isJoinable ? [{ term: first.term + second.term, role: 'base' }, ...modifiers] : undefined;
 }
 
@@ -33,16 +38,18 @@ export class NameIndex<Item> {
     }
   }
 
-  /** Returns the best score of each matching item. */
-  search(tokens: string[]): Map<Item, NameScore> {
+  /** Returns the best score of each matching item. If `isOpenEnded`, the last token is a prefix. */
+  search(tokens: string[], isOpenEnded: boolean): Map<Item, NameScore> {
     const scores = new Map<Item, NameScore>();
-    this.#addMatches(scores, tokens, 0);
+    this.#addMatches(scores, tokens, isOpenEnded, 0);
     for (let index = 1; index < tokens.length; index++) {
       const joinedToken = tokens[index - 1] + tokens[index];
-      if (!/\d/.test(joinedToken) && this.#vocabulary.hasSpelling(joinedToken)) {
+      const isWorthTrying = scores.size === 0 || this.#vocabulary.hasSpelling(joinedToken);
+      if (isWorthTrying && canJoin(tokens[index - 1], tokens[index])) {
         this.#addMatches(
           scores,
           tokens.toSpliced(index - 1, 2, joinedToken),
+          isOpenEnded,
           PENALTY.differentSpacing,
         );
       }
@@ -62,10 +69,23 @@ export class NameIndex<Item> {
     }
   }
 
-  #addMatches(scores: Map<Item, NameScore>, tokens: string[], queryPenalty: number): void {
-    const queryWords = tokens.map((token, index) =>
-      this.#vocabulary.matchToken(token, index === tokens.length - 1),
-    );
+  #addMatches(
+    scores: Map<Item, NameScore>,
+    tokens: string[],
+    isOpenEnded: boolean,
+    queryPenalty: number,
+  ): void {
+    const queryWords: QueryWord[] = [];
+    for (const [index, token] of tokens.entries()) {
+      const queryWord = this.#vocabulary.matchToken(
+        token,
+        isOpenEnded && index === tokens.length - 1,
+      );
+      if (queryWord.penaltyByTerm.size === 0) {
+        return;
+      }
+      queryWords.push(queryWord);
+    }
     for (const { item, words, penalty } of this.#listCandidates(queryWords)) {
       const score = scoreName(queryWords, words);
       if (score && score.penalty <= MAX_NAME_PENALTY) {

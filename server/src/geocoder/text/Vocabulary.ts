@@ -55,8 +55,8 @@ export class Vocabulary {
     ].flat();
   }
 
-  /** `isLast` tells that the rider may still be typing `token`. */
-  matchToken(token: string, isLast: boolean): QueryWord {
+  /** `isPrefix` tells that the rider may still be typing `token`. */
+  matchToken(token: string, isPrefix: boolean): QueryWord {
     const penaltyByTerm = new Map<string, number>();
     const addTerms = (terms: string[] | undefined, penalty: number) => {
       for (const term of terms ?? []) {
@@ -66,18 +66,20 @@ export class Vocabulary {
     const isNumeric = /^\d/.test(token);
     const isSuffix = SUFFIX_BY_SPELLING.has(token);
 
-    addTerms([toTerm(token)], 0);
-    addTerms(this.#termsBySpelling.get(token), 0);
+    addTerms(this.#termsBySpelling.get(isNumeric ? toTerm(token) : token), 0);
     addTerms(this.#listCompassSpellings(token), PENALTY.letterForCompassWord);
-    if (isLast || (token.length >= MIN_SHORTENED_WORD_LENGTH && !isNumeric)) {
-      const lastPenalty = isSuffix ? PENALTY.suffixAsUnfinishedWord : PENALTY.unfinishedLastWord;
+    if (isPrefix || (token.length >= MIN_SHORTENED_WORD_LENGTH && !isNumeric)) {
+      const prefixPenalty = isSuffix ? PENALTY.suffixAsUnfinishedWord : PENALTY.unfinishedLastWord;
       for (const terms of this.#termsBySpelling.atPrefix(token).values()) {
-        addTerms(terms, isLast ? lastPenalty : PENALTY.shortenedWord);
+        addTerms(terms, isPrefix ? prefixPenalty : PENALTY.shortenedWord);
       }
     }
     if (isNumeric) {
       // `9t` is an unfinished `9th`, and `9ht` a mistyped one.
-      addTerms([token.replace(/\D{1,2}$/, '')], PENALTY.unfinishedLastWord);
+      addTerms(
+        this.#termsBySpelling.get(token.replace(/\D{1,2}$/, '')),
+        PENALTY.unfinishedLastWord,
+      );
     } else if (token.length >= MIN_TYPO_TOKEN_LENGTH) {
       addTerms(this.listSimilarTerms(token), PENALTY.typo);
     }

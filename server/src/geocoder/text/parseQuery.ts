@@ -10,8 +10,8 @@ const MAX_LOCALITY_TOKEN_COUNT = 3;
 /** `900`, `900B`, `900-904`, `900 1/2` or `900broad`, but not `9th`. */
 const HOUSE_NUMBER =
   /^#?(\d{1,8})(?!\d|(?:st|nd|rd|th)\b)(?:[a-z]\b)?(?: ?- ?\d+\b)?(?: ?\d[/⁄]\d)?/;
-/** The `b` of `900 b broad st`. Not a directional, and not the name of `900 b st`. */
-const DETACHED_NUMBER_SUFFIX = /^ [a-df-m] (?=\S+ \S)/;
+/** `block of`, or the `b` of `900 b broad st`. Not a directional, and not the name of `900 b st`. */
+const NUMBER_QUALIFIER = /^ (?:block(?: of)?|[a-df-m](?! (?:st|street|ave|avenue)\b)) (?=\S+ \S)/;
 const UNIT =
   /(?<=\S)(?: ?# ?[\w-]*| (?:apt|apartment|unit|suite|bldg)\b\.? ?#? ?[\w-]*| (?:ste|fl|floor|rm|room)\b\.? ?(?:[a-z]?-?\d{1,4}[a-z]?|[a-z])\b)/g;
 const ZIP_CODE_AND_COUNTRY = /(?<=\S)(?: \d{5}(?:-\d{4})?)?(?: usa| united states)?$/;
@@ -22,6 +22,8 @@ export interface Reading {
   parts: string[][];
   /** A normalized city of the region, possibly unfinished, or else an empty string. */
   city: string;
+  /** True if the last token ends the query, so that the rider may still be typing it. */
+  isOpenEnded: boolean;
   penalty: number;
 }
 
@@ -72,7 +74,7 @@ function listReadings(text: string, cityAfterComma: string, cities: string[]): R
   const parts = text
     .split(INTERSECTION_SEPARATOR, MAX_TOKEN_COUNT)
     .map((part) => tokenize(part).slice(0, MAX_TOKEN_COUNT));
-  const readings: Reading[] = [{ parts, city: cityAfterComma, penalty: 0 }];
+  const readings: Reading[] = [{ parts, city: cityAfterComma, isOpenEnded: true, penalty: 0 }];
   const lastPart = parts[parts.length - 1];
   for (let length = lastPart.length - 1; length > 0; length--) {
     const [head, tail] = [lastPart.slice(0, length), lastPart.slice(length)];
@@ -81,6 +83,7 @@ function listReadings(text: string, cityAfterComma: string, cities: string[]): R
       readings.push({
         parts: parts.with(-1, head),
         city: cityAfterComma || getCity(tail, cities),
+        isOpenEnded: false,
         penalty,
       });
     }
@@ -101,7 +104,7 @@ export function parseQuery(query: string, cities: string[]): ParsedQuery {
   const city = getCity(tokenize(localities[0] ?? ''), cities);
 
   const numberMatch = HOUSE_NUMBER.exec(name);
-  const street = name.slice(numberMatch?.[0].length).replace(DETACHED_NUMBER_SUFFIX, '');
+  const street = name.slice(numberMatch?.[0].length).replace(NUMBER_QUALIFIER, '');
   return {
     nameReadings: listReadings(name, city, cities),
     address: numberMatch

@@ -14,15 +14,16 @@ const OMISSION_PENALTY: Record<WordRole, number> = {
   suffix: PENALTY.omittedSuffix,
 };
 
+function addPenalty(score: NameScore, penalty: number): void {
+  score.penalty += penalty;
+  score.isCorrected ||= penalty >= Math.min(PENALTY.typo, PENALTY.conflictingModifier);
+}
+
 /** Pairs each query word with its best unused word of the name, in any order. */
 export function scoreName(queryWords: QueryWord[], words: Word[]): NameScore | undefined {
   const unusedWords = words.slice();
   const extraRoles: WordRole[] = [];
   const score: NameScore = { penalty: 0, isCorrected: false };
-  const addPenalty = (penalty: number) => {
-    score.penalty += penalty;
-    score.isCorrected ||= penalty >= Math.min(PENALTY.typo, PENALTY.conflictingModifier);
-  };
   let hasBaseMatch = false;
 
   for (const { penaltyByTerm, modifierRole } of queryWords) {
@@ -38,7 +39,7 @@ export function scoreName(queryWords: QueryWord[], words: Word[]): NameScore | u
     if (bestIndex !== -1) {
       const [word] = unusedWords.splice(bestIndex, 1);
       hasBaseMatch ||= word.role === 'base';
-      addPenalty(bestPenalty);
+      addPenalty(score, bestPenalty);
     } else if (modifierRole) {
       extraRoles.push(modifierRole);
     } else {
@@ -48,10 +49,13 @@ export function scoreName(queryWords: QueryWord[], words: Word[]): NameScore | u
 
   for (const role of extraRoles) {
     const isConflict = unusedWords.some((word) => word.role === role);
-    addPenalty(isConflict ? PENALTY.conflictingModifier : PENALTY.extraModifier);
+    addPenalty(score, isConflict ? PENALTY.conflictingModifier : PENALTY.extraModifier);
   }
   for (const word of unusedWords) {
-    addPenalty(OMISSION_PENALTY[word.role] + (word === words[0] ? PENALTY.omittedFirstWord : 0));
+    addPenalty(
+      score,
+      OMISSION_PENALTY[word.role] + (word === words[0] ? PENALTY.omittedFirstWord : 0),
+    );
   }
   return hasBaseMatch ? score : undefined;
 }
