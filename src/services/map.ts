@@ -53,6 +53,7 @@ export interface MapViewProps {
   colorScheme: 'light' | 'dark';
   padding: MapPadding;
   markers: MapMarker[];
+  /** A later line is drawn above an earlier one. */
   polylines?: MapPolyline[];
   onMarkerPress?: (markerId: string) => void;
   onLongPress?: (coordinate: Coordinate) => void;

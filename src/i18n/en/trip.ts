@@ -18,6 +18,7 @@ export const trip = {
     access: { walk: 'Transit', drive: 'Park & ride', bike: 'Bike & ride' },
     wheelchair: 'Wheelchair accessible',
     plan: 'Plan',
+    edit: 'Edit trip',
   },
   time: {
     title: 'When are you traveling?',
@@ -39,7 +40,7 @@ export const trip = {
     readyTitle: 'Ready to plan',
     readyCaption: 'Tap Plan to see your options',
     search: 'Search for a place',
-    searchHint: 'Or press and hold a spot on the map',
+    searchHint: 'Or press and hold the map',
     home: { title: 'Home', add: 'Add your home address', plan: 'Plan a trip home, {{place}}' },
     work: { title: 'Work', add: 'Add your work address', plan: 'Plan a trip to work, {{place}}' },
   },
@@ -118,6 +119,7 @@ export const trip = {
     },
   },
   at: 'at {{time}}',
+  tonightAt: 'tonight at {{time}}',
   noRoutes: {
     title: 'No routes found for this time',
     noService: 'Nothing runs between these places around this time.',
@@ -135,7 +137,7 @@ export const trip = {
   failures: {
     missingPoint: {
       title: 'Choose both points',
-      message: 'Search for a place, or press and hold a spot on the map.',
+      message: 'Add a start and a destination. Search for a place, or press and hold the map.',
     },
     samePoint: {
       title: 'Choose two different points',

@@ -1,9 +1,10 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { IconButton, type MapSheetHandle, MapSheetLayout } from '../../components';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { Coordinate } from '../../lib/coordinate';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
@@ -11,6 +12,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { optionClosed } from '../../store/trip/slice';
 import { applyLotRequest } from '../../store/trip/thunks';
 import { spacing } from '../../theme';
+import { CollapsibleForm } from './form/CollapsibleForm';
 import { TimeSheet } from './form/TimeSheet';
 import { TripForm } from './form/TripForm';
 import { DroppedPinSheet } from './map/DroppedPinSheet';
@@ -18,11 +20,10 @@ import { useTripMap } from './map/useTripMap';
 import { SearchContent } from './SearchContent';
 import { OptionDetail } from './steps/OptionDetail';
 import type { TimelineRow } from './steps/timeline';
-import { useHasLargeText } from './useHasLargeText';
 import { useSelectedOption } from './useSelectedOption';
 
 /** The share of the screen that the sheet covers, by its content. */
-const sheetHeightRatios = { list: 0.42, problem: 0.55, steps: 0.62, form: 0.76 };
+const sheetHeightRatios = { list: 0.42, problem: 0.55, steps: 0.62, form: 0.7 };
 
 function getSheetContent(hasSteps: boolean, hasForm: boolean, hasProblem: boolean) {
   if (hasSteps) {
@@ -43,11 +44,11 @@ export function TripScreen({ route, navigation }: TabScreenProps<'Trip'>) {
   const [droppedPin, setDroppedPin] = useState<Coordinate>();
   const status = useAppSelector((state) => state.trip.search.status);
   const { option, rows, focusedRow, focusRow } = useSelectedOption();
-  const mapContent = useTripMap({ option, focusedRow, droppedPin });
   // With large text, a floating form would cover the whole map, and could not scroll.
   const isFormInSheet = useHasLargeText();
   const hasProblem = status === 'failed' || (status === 'loaded' && !option);
   const sheetContent = getSheetContent(rows !== undefined, isFormInSheet, hasProblem);
+  const mapContent = useTripMap({ option, focusedRow, droppedPin, isMostlyCovered: hasProblem });
 
   const lotRequest = route.params?.lotRequest;
   useEffect(() => {
@@ -108,7 +109,9 @@ export function TripScreen({ route, navigation }: TabScreenProps<'Trip'>) {
           key={rows ? 'steps' : status}
           contentContainerStyle={styles.sheetContent}
         >
-          {!rows && isFormInSheet && <View style={styles.form}>{form}</View>}
+          {!rows && isFormInSheet && (
+            <CollapsibleForm isInitiallyExpanded={status === 'idle'}>{form}</CollapsibleForm>
+          )}
           {option && rows ? (
             <OptionDetail
               option={option}
@@ -131,5 +134,4 @@ export function TripScreen({ route, navigation }: TabScreenProps<'Trip'>) {
 
 const styles = StyleSheet.create({
   sheetContent: { gap: spacing.md, paddingBottom: spacing.lg },
-  form: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
 });

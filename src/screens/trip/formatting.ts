@@ -1,3 +1,5 @@
+import { subHours } from 'date-fns';
+
 import {
   formatDistance,
   formatDuration,
@@ -7,6 +9,9 @@ import {
   type Instant,
 } from '../../i18n/formatter';
 import { i18n } from '../../i18n/i18n';
+
+/** Riders count the hours before this one as part of the previous night. */
+const NIGHT_END_HOUR = 3;
 
 type Part = string | false | undefined;
 
@@ -34,8 +39,13 @@ export function getInstantDayOffset(instant: Instant, formatter: Formatter): num
   return formatter.getDayOffset(formatter.getCalendarDate(instant));
 }
 
-/** "at 5:32 AM" today, else "tomorrow at 5:32 AM" or "Fri, Jan 8 at 5:32 AM". */
+/** "at 5:32 PM" today, else "tonight at 1:10 AM", "tomorrow at 5:32 AM" or with the date. */
 export function formatWhen(instant: Instant, formatter: Formatter): string {
-  const time = formatter.formatDayAndTime(instant);
-  return getInstantDayOffset(instant, formatter) === 0 ? i18n.t('trip.at', { time }) : time;
+  const time = formatter.formatTime(instant);
+  if (getInstantDayOffset(instant, formatter) === 0) {
+    return i18n.t('trip.at', { time });
+  }
+  const isTonight =
+    getInstantDayOffset(subHours(instant, NIGHT_END_HOUR).getTime(), formatter) === 0;
+  return isTonight ? i18n.t('trip.tonightAt', { time }) : formatter.formatDayAndTime(instant);
 }

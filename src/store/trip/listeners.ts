@@ -1,30 +1,36 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { hoursToMilliseconds } from 'date-fns';
 
-import { appStarted, connectionRestored, isSyncTrigger } from '../lifecycle';
+import { appForegrounded, appStarted, connectionRestored, isSyncTrigger } from '../lifecycle';
 import { placeChosen } from '../places';
 import type { StartAppListening } from '../store';
 import { isExpired } from './parking';
-import { DEPART_NOW, isPastTime } from './query';
-import {
-  accessChanged,
-  endsSwapped,
-  parkingRemoved,
-  queryEdited,
-  queryPrepared,
-  viaRemoved,
-} from './slice';
-import { planTrip } from './thunks';
+import type { TripResult } from './searchTrips';
+import { accessChanged, endsSwapped, parkingRemoved, queryEdited, viaRemoved } from './slice';
+import { planTrip, restoreLastQuery } from './thunks';
+
+/** How long a result stays on screen after its last arrival, in case the rider is running late. */
+const RESULT_GRACE_MS = hoursToMilliseconds(1);
 
 const isFormAction = isAnyOf(accessChanged, endsSwapped, placeChosen, queryEdited, viaRemoved);
+
+function isOutdated({ plan, timeMs }: TripResult, nowMs: number): boolean {
+  const arrivalsMs = plan.options.map(({ arriveAt }) => Date.parse(arriveAt));
+  return Math.max(timeMs, ...arrivalsMs) + RESULT_GRACE_MS < nowMs;
+}
 
 export function registerTripListeners(startListening: StartAppListening) {
   startListening({
     actionCreator: appStarted,
+    effect: (_action, { dispatch }) => dispatch(restoreLastQuery()),
+  });
+
+  startListening({
+    actionCreator: appForegrounded,
     effect: (_action, { dispatch, getState, extra: { clock } }) => {
-      const { lastQuery } = getState().trip;
-      if (lastQuery) {
-        const time = isPastTime(lastQuery.time, clock.now()) ? DEPART_NOW : lastQuery.time;
-        dispatch(queryPrepared({ ...lastQuery, time }));
+      const { search } = getState().trip;
+      if (search.status === 'loaded' && isOutdated(search, clock.now())) {
+        dispatch(restoreLastQuery());
       }
     },
   });

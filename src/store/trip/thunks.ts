@@ -12,8 +12,10 @@ import {
 import {
   areEndsDistinct,
   clampDeparture,
+  DEPART_NOW,
   DEVICE_LOCATION,
   getVehicle,
+  isPastTime,
   type TripQuery,
 } from './query';
 import { searchTrips } from './searchTrips';
@@ -24,6 +26,17 @@ export function planTrip(changes?: Partial<TripQuery>): AppThunk {
   return (dispatch, getState, { clock }) => {
     const query = { ...getState().trip.query, ...changes };
     dispatch(searchTrips({ ...query, time: clampDeparture(query.time, clock.now()) }));
+  };
+}
+
+/** Prefills the form without planning. A time that has passed becomes now. */
+export function restoreLastQuery(): AppThunk {
+  return (dispatch, getState, { clock }) => {
+    const { lastQuery } = getState().trip;
+    if (lastQuery) {
+      const time = isPastTime(lastQuery.time, clock.now()) ? DEPART_NOW : lastQuery.time;
+      dispatch(queryPrepared({ ...lastQuery, time }));
+    }
   };
 }
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon, Text, Touchable } from '../../../components';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { DEVICE_LOCATION, type TripPoint } from '../../../store/trip/query';
 import { sizes, spacing } from '../../../theme';
-import { useHasLargeText } from '../useHasLargeText';
 
 const fields = {
   start: { purpose: 'tripStart', icon: 'record-circle', color: 'accent' },

@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import { Button, Card, Chip, IconButton, SegmentedControl } from '../../../components';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { accessChanged, endsSwapped, queryEdited } from '../../../store/trip/slice';
 import { planTrip } from '../../../store/trip/thunks';
 import { createThemedStyles, shadows, spacing } from '../../../theme';
-import { useHasLargeText } from '../useHasLargeText';
 import { PointField } from './PointField';
 import { WheelchairToggle } from './WheelchairToggle';
 
@@ -59,7 +59,7 @@ export function TripForm({ onTimePress }: { onTimePress: () => void }) {
         <Chip
           label={timeLabel}
           icon="clock-outline"
-          trailingIcon="chevron-down"
+          trailingIcon={time.mode === 'now' ? 'chevron-down' : undefined}
           isFloating
           onPress={onTimePress}
           style={styles.timeChip}
@@ -72,7 +72,7 @@ export function TripForm({ onTimePress }: { onTimePress: () => void }) {
           label={t('trip.form.plan')}
           isCompact
           onPress={() => dispatch(planTrip())}
-          style={styles.planButton}
+          style={[styles.planButton, hasLargeText && styles.widePlanButton]}
         />
       </View>
     </View>
@@ -94,4 +94,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   wrappedActions: { flexWrap: 'wrap' },
   timeChip: { flexShrink: 1 },
   planButton: { marginLeft: 'auto', boxShadow: shadows.floating },
+  widePlanButton: { flexGrow: 1 },
 }));

@@ -8,7 +8,7 @@ import { getStepColor } from '../stepColor';
 import type { TimelineRow } from '../steps/timeline';
 
 const LINE_WIDTH = 5;
-const CASING_WIDTH = 8;
+const CASING_WIDTH = 7;
 
 export function decodePolyline(polyline: string): Coordinate[] {
   return decode(polyline).map(([lat, lng]) => ({ lat, lng }));

@@ -17,6 +17,8 @@ interface TripMapContent {
   option: RouteOption | undefined;
   focusedRow: TimelineRow | undefined;
   droppedPin: Coordinate | undefined;
+  /** True when too little of the map is uncovered to fit both ends. */
+  isMostlyCovered: boolean;
 }
 
 /** Returns the position that the search used or, before one, the form's. */
@@ -39,7 +41,7 @@ function findCameraTarget(positions: (Coordinate | undefined)[]): CameraTarget |
 }
 
 /** Returns what the map draws and where its camera points. */
-export function useTripMap({ option, focusedRow, droppedPin }: TripMapContent) {
+export function useTripMap({ option, focusedRow, droppedPin, isMostlyCovered }: TripMapContent) {
   const theme = useTheme();
   const start = useEndPosition('start');
   const end = useEndPosition('end');
@@ -59,8 +61,11 @@ export function useTripMap({ option, focusedRow, droppedPin }: TripMapContent) {
     if (focusedRow) {
       return { coordinates: listRowCoordinates(focusedRow) };
     }
-    return findCameraTarget(option ? decodePolyline(option.polyline) : [start, lot, end]);
-  }, [focusedRow, option, start, lot, end]);
+    if (option) {
+      return findCameraTarget(decodePolyline(option.polyline));
+    }
+    return findCameraTarget(isMostlyCovered ? [start ?? end] : [start, lot, end]);
+  }, [focusedRow, option, isMostlyCovered, start, lot, end]);
 
   return { markers, polylines, cameraTarget };
 }

@@ -8,12 +8,7 @@ import { spacing } from '../../../theme';
 import { Duration } from './Duration';
 import { LegStrip } from './LegStrip';
 import { OptionCaption } from './OptionCaption';
-import {
-  describeOption,
-  describeTransfers,
-  findBoardingLabel,
-  formatTimeRange,
-} from './optionText';
+import { describeOption, formatTimeRange, listCardDetails } from './optionText';
 import { findCountdown, getDurationMinutes } from './optionTiming';
 
 interface OptionCardProps {
@@ -42,11 +37,7 @@ export function OptionCard({ option, nowMs, isSelected, onPress }: OptionCardPro
         <Duration minutes={getDurationMinutes(option)} variant="sheetTitle" />
       </View>
       <LegStrip option={option} />
-      <OptionCaption
-        option={option}
-        countdown={countdown}
-        details={[findBoardingLabel(option), describeTransfers(option)]}
-      />
+      <OptionCaption option={option} countdown={countdown} details={listCardDetails(option)} />
       {option.hasAfternoonReturn === false && (
         <View style={styles.warning}>
           <Tag label={t('trip.parking.noAfternoonReturn')} icon="alert" tone="warning" />

@@ -48,14 +48,15 @@ export function describeTransfers(option: RouteOption): string {
     : i18n.t('trip.options.noRide');
 }
 
-/** Says where the option parks or, without a lot, where its first ride starts. */
-export function findBoardingLabel(option: RouteOption): string | undefined {
+/** Returns the transfers, with where the option parks or else where its first ride starts. */
+export function listCardDetails(option: RouteOption): (string | undefined)[] {
+  const transfers = describeTransfers(option);
   const parkStep = findParkStep(option);
   if (parkStep) {
-    return i18n.t('trip.options.parkAt', { lot: parkStep.to.name });
+    return [i18n.t('trip.options.parkAt', { lot: parkStep.to.name }), transfers];
   }
   const firstRide = option.steps.find(({ transit }) => transit);
-  return firstRide && i18n.t('trip.options.boardAt', { stop: firstRide.from.name });
+  return [transfers, firstRide && i18n.t('trip.options.boardAt', { stop: firstRide.from.name })];
 }
 
 /** Returns the steps that summarize `option` on its card. */

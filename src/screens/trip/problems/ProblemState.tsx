@@ -11,6 +11,7 @@ import { DEPART_NOW } from '../../../store/trip/query';
 import type { TripOutcome } from '../../../store/trip/searchTrips';
 import { accessChanged, viaRemoved } from '../../../store/trip/slice';
 import { planTrip } from '../../../store/trip/thunks';
+import { spacing } from '../../../theme';
 import { describeEmptyPlan, describeFailure, type Recovery } from './describeProblem';
 
 interface ProblemStateProps {
@@ -73,5 +74,5 @@ export function ProblemState({ outcome, onChangeTime }: ProblemStateProps) {
 }
 
 const styles = StyleSheet.create({
-  state: { paddingVertical: 0 },
+  state: { paddingTop: spacing.xs, paddingBottom: 0 },
 });

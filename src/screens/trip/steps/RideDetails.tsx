@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: 2,
   },
-  headsign: { flexShrink: 1 },
+  headsign: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
 });

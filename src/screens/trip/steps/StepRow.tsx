@@ -3,10 +3,10 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { getModeIcon, Icon, Text, Touchable } from '../../../components';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useOpenLink } from '../../../hooks/useOpenLink';
 import { createThemedStyles, radius, spacing } from '../../../theme';
 import { writtenNotation } from '../formatting';
-import { useHasLargeText } from '../useHasLargeText';
 import { useLot } from '../useLot';
 import { Rail } from './Rail';
 import { RideDetails } from './RideDetails';

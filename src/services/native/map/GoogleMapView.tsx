@@ -75,8 +75,8 @@ export function GoogleMapView({
       onLongPress={({ nativeEvent }) => onLongPress?.(toCoordinate(nativeEvent.coordinate))}
       onRegionChangeComplete={handleCameraIdle}
     >
-      {polylines.map((polyline) => (
-        <RouteLine key={polyline.id} polyline={polyline} camera={camera} />
+      {polylines.map((polyline, index) => (
+        <RouteLine key={polyline.id} polyline={polyline} camera={camera} zIndex={index} />
       ))}
       {markers.map((marker) => (
         <StaticMarker key={marker.id} marker={marker} />

@@ -11,6 +11,7 @@ const METERS_PER_POINT = 156_543;
 interface RouteLineProps {
   polyline: MapPolyline;
   camera: MapCamera;
+  zIndex: number;
 }
 
 /** Google Maps measures a dash pattern in pixels on Android and in meters on iOS. */
@@ -23,7 +24,7 @@ function getDotPattern(widthPoints: number, { center, zoom }: MapCamera): number
   return [length, length];
 }
 
-export function RouteLine({ polyline, camera }: RouteLineProps) {
+export function RouteLine({ polyline, camera, zIndex }: RouteLineProps) {
   const coordinates = useMemo(() => polyline.coordinates.map(toLatLng), [polyline.coordinates]);
 
   return (
@@ -34,6 +35,7 @@ export function RouteLine({ polyline, camera }: RouteLineProps) {
       lineJoin="round"
       strokeColor={polyline.color}
       strokeWidth={polyline.width}
+      zIndex={zIndex}
     />
   );
 }
