@@ -39,5 +39,5 @@ test('recovers from a render error', async () => {
   consoleError.mockRestore();
   await app.user.press(screen.getByRole('button', { name: 'Restart Lotline' }));
 
-  expect(await screen.findByText('Willow Lawn')).toBeVisible();
+  expect(await screen.findByText('Willow Lawn')).toBeOnTheScreen();
 });

@@ -3,6 +3,8 @@
   top: var(--phone-top);
   left: calc(var(--phone-left) + var(--phone-width) + 40px);
   width: 360px;
+  max-height: calc(100vh - 2 * var(--phone-top));
+  overflow-y: auto;
   display: grid;
   gap: 12px;
   color: #111827;

@@ -6,6 +6,10 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// The preset's default window has 200% text.
+const phoneSize = { width: 390, height: 844, scale: 3, fontScale: 1 };
+require('react-native').Dimensions.set({ window: phoneSize, screen: phoneSize });
+
 const IGNORED_WARNINGS = [
   // @react-navigation/stack still imports InteractionManager.
   'InteractionManager has been deprecated',

@@ -17,13 +17,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../../theme';
 import { SheetHandle } from '../sheet/SheetHandle';
 import { commonSheetProps } from '../sheet/sheetProps';
+import { SHEET_POSITIONS, type SheetPosition, useSheetPosition } from './sheetPosition';
 import { ThemedMap, type ThemedMapProps } from './ThemedMap';
 
-const SHEET_POSITIONS = ['collapsed', 'half', 'expanded'] as const;
 const COLLAPSED_SHEET_HEIGHT = 112;
 const MIN_SNAP_DISTANCE = 24;
-
-export type SheetPosition = (typeof SHEET_POSITIONS)[number];
 
 export interface MapSheetHandle {
   snapTo(position: SheetPosition): void;
@@ -83,7 +81,7 @@ export function MapSheetLayout({
   const sheetTop = useSharedValue(windowHeight);
   const [height, setHeight] = useState(windowHeight);
   const [overlayHeight, setOverlayHeight] = useState(0);
-  const [position, setPosition] = useState(initialPosition);
+  const { position, initialIndex, animatedIndex } = useSheetPosition(initialPosition);
 
   const overlayTop = insets.top + spacing.sm;
   const expandedHeight =
@@ -134,13 +132,13 @@ export function MapSheetLayout({
         <BottomSheet
           {...commonSheetProps}
           ref={sheetRef}
-          index={SHEET_POSITIONS.indexOf(initialPosition)}
+          index={initialIndex}
           snapPoints={snapPoints}
           animateOnMount={false}
+          animatedIndex={animatedIndex}
           animatedPosition={sheetTop}
           enableDynamicSizing={false}
           handleComponent={PositionHandle}
-          onChange={(index) => setPosition(SHEET_POSITIONS[index] ?? initialPosition)}
         >
           {children}
         </BottomSheet>

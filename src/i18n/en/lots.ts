@@ -2,6 +2,7 @@ export const lots = {
   title: 'Park and Ride lots',
   map: 'Map of Park and Ride lots',
   search: 'Find lots near a place',
+  shortSearch: 'Find lots',
   searchedPlace: 'Lots near {{place}}. Change place',
   clearPlace: 'Clear place',
   showMyLocation: 'Show my location',

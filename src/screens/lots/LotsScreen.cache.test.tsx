@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { hoursToMilliseconds } from 'date-fns';
 
 import type { Scenario } from '../../../dev/fakes/scenario';
+import { FIXTURE_DELAY_MS } from '../../../dev/fixtures/createFixtureApi';
 import { createLot } from '../../../dev/fixtures/lots';
 import { advanceTime, renderApp, TEST_NOW } from '../../../dev/testing/renderApp';
 import { REQUEST_TIMEOUT_MS } from '../../api/baseApi';
@@ -40,6 +41,18 @@ describe('with a cache', () => {
     await waitFor(() => expect(listLotNames()).toEqual(['New lot']));
   });
 
+  test('completes a slow refresh that starts a minute after the previous one', async () => {
+    const app = await renderLotList();
+    app.fixtureApi.data.lots = [createLot({ name: 'New lot' })];
+    await app.updateScenario({ apiBehavior: 'delay' });
+    await advanceTime(58_000);
+
+    await app.user.press(screen.getByRole('button', { name: 'Refresh lots' }));
+    await advanceTime(FIXTURE_DELAY_MS);
+
+    await waitFor(() => expect(listLotNames()).toEqual(['New lot']));
+  });
+
   test('shows the cached lots without waiting for the network', async () => {
     await relaunchWithCache(25, { apiBehavior: 'timeout' });
 
@@ -49,7 +62,7 @@ describe('with a cache', () => {
   test('shows "Last updated" when offline', async () => {
     await relaunchWithCache(2, { network: 'offline' });
 
-    expect(screen.getByText("You're offline. Last updated 6:45 AM")).toBeVisible();
+    expect(screen.getByText("You're offline. Last updated 6:45 AM")).toBeOnTheScreen();
   });
 
   test.each(['timeout', 'fail'] as const)(
@@ -59,7 +72,9 @@ describe('with a cache', () => {
 
       await advanceTime(REQUEST_TIMEOUT_MS);
 
-      expect(screen.getByText("Couldn't refresh. Last updated yesterday at 6:45 AM")).toBeVisible();
+      expect(
+        screen.getByText("Couldn't refresh. Last updated yesterday at 6:45 AM"),
+      ).toBeOnTheScreen();
     },
   );
 });
@@ -82,7 +97,7 @@ describe('without a cache', () => {
 
     await app.updateScenario({ network: 'online' });
 
-    expect(await screen.findByText('Willow Lawn')).toBeVisible();
+    expect(await screen.findByText('Willow Lawn')).toBeOnTheScreen();
   });
 
   test('recovers from a server failure with Retry', async () => {
@@ -92,7 +107,7 @@ describe('without a cache', () => {
 
     await app.user.press(retryButton);
 
-    expect(await screen.findByText('Willow Lawn')).toBeVisible();
+    expect(await screen.findByText('Willow Lawn')).toBeOnTheScreen();
   });
 
   test('shows "No lots yet" when the server has none', async () => {
@@ -107,6 +122,6 @@ describe('without a cache', () => {
 
     await app.restartApp(() => app.scenario.update({ apiBehavior: 'normal' }));
 
-    expect(await screen.findByText('Willow Lawn')).toBeVisible();
+    expect(await screen.findByText('Willow Lawn')).toBeOnTheScreen();
   });
 });

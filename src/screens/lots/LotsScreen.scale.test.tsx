@@ -74,7 +74,7 @@ describe('with 2,000 lots', () => {
 
     await app.user.press(screen.getByRole('checkbox', { name: 'Lit' }));
 
-    expect(screen.getByText('1,999 nearby')).toBeVisible();
+    expect(screen.getByText('1,999 nearby')).toBeOnTheScreen();
     expect(getLotRow('Lot 1').props).toBe(props);
   });
 

@@ -16,14 +16,14 @@ describe('location', () => {
   test('acceptance check 1: lists the lot at 3 km before the lot at 10 km, with "1.9 mi"', async () => {
     await renderLotList({ data, scenario: { locationPermission: 'undetermined' } });
 
-    expect(await within(getLotRow('Westover')).findByText('1.9 mi')).toBeVisible();
+    expect(await within(getLotRow('Westover')).findByText('1.9 mi')).toBeOnTheScreen();
     expect(listLotNames()).toEqual(['Westover', 'Ashgrove']);
   });
 
   test('acceptance check 2: shows the banner and sorts by name when location is denied', async () => {
     await renderLotList({ data, scenario: { locationPermission: 'denied' } });
 
-    expect(await screen.findByText(LOCATION_OFF_BANNER)).toBeVisible();
+    expect(await screen.findByText(LOCATION_OFF_BANNER)).toBeOnTheScreen();
     expect(listLotNames()).toEqual(['Ashgrove', 'Westover']);
   });
 
@@ -49,7 +49,7 @@ describe('location', () => {
   test('lists the lots by name while it waits for a position', async () => {
     await renderLotList({ data, scenario: { locationFix: 'timeout' } });
 
-    expect(screen.getByText('Finding you…')).toBeVisible();
+    expect(screen.getByText('Finding you…')).toBeOnTheScreen();
     expect(listLotNames()).toEqual(['Ashgrove', 'Westover']);
   });
 
@@ -60,7 +60,7 @@ describe('location', () => {
 
     await app.user.press(screen.getByRole('button', { name: 'Retry' }));
 
-    expect(await screen.findByText('1.9 mi')).toBeVisible();
+    expect(await screen.findByText('1.9 mi')).toBeOnTheScreen();
   });
 
   test('leads from the banner to Settings', async () => {
@@ -79,14 +79,14 @@ describe('location', () => {
     await app.updateScenario({ locationPermission: 'granted' });
     await app.setAppState('active');
 
-    expect(await screen.findByText('1.9 mi')).toBeVisible();
+    expect(await screen.findByText('1.9 mi')).toBeOnTheScreen();
     expect(screen.queryByText(LOCATION_OFF_BANNER)).toBeNull();
   });
 
   test('explains that it shows all lots when none is nearby', async () => {
     await renderLotList({ data, scenario: { location: getOffsetCoordinate(200) } });
 
-    expect(await screen.findByText('None within 25 miles – showing all lots')).toBeVisible();
+    expect(await screen.findByText('None within 25 miles – showing all lots')).toBeOnTheScreen();
   });
 });
 
@@ -110,7 +110,7 @@ describe('place search', () => {
   test('measures distances from the chosen place when location is off', async () => {
     await searchNearMall('denied');
 
-    expect(within(getLotRow('Ashgrove')).getByText('0.6 mi')).toBeVisible();
+    expect(within(getLotRow('Ashgrove')).getByText('0.6 mi')).toBeOnTheScreen();
   });
 
   test('measures from the device again once the place is cleared', async () => {
@@ -165,13 +165,13 @@ describe('rows', () => {
   test('marks a lot without routes as carpool only', async () => {
     await renderLotList();
 
-    expect(within(getLotRow('Quarry Road')).getByText('Carpool only')).toBeVisible();
+    expect(within(getLotRow('Quarry Road')).getByText('Carpool only')).toBeOnTheScreen();
   });
 
   test('marks a closed lot', async () => {
     await renderLotList();
 
-    expect(within(getLotRow('Millbrook')).getByText('Closed through Nov 6')).toBeVisible();
+    expect(within(getLotRow('Millbrook')).getByText('Closed through Nov 6')).toBeOnTheScreen();
   });
 
   test('opens Lot detail from a pin', async () => {

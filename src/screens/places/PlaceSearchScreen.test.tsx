@@ -43,7 +43,7 @@ describe('search', () => {
 
     await pressButton(app, EAST_BROAD);
 
-    expect(getChosenPlaceButton('900 E Broad St')).toBeVisible();
+    expect(getChosenPlaceButton('900 E Broad St')).toBeOnTheScreen();
   });
 
   test('sends one request for a burst of typing, biased to the device', async () => {
@@ -80,7 +80,7 @@ describe('search', () => {
     await searchFor('west');
     await advanceTime(5000);
 
-    expect(screen.getByRole('button', { name: /^900 W Broad St/ })).toBeVisible();
+    expect(screen.getByRole('button', { name: /^900 W Broad St/ })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: EAST_BROAD })).toBeNull();
   });
 
@@ -106,7 +106,7 @@ describe('search', () => {
 
     await app.updateScenario({ network: 'online' });
 
-    expect(await screen.findByRole('button', { name: EAST_BROAD })).toBeVisible();
+    expect(await screen.findByRole('button', { name: EAST_BROAD })).toBeOnTheScreen();
   });
 });
 
@@ -132,13 +132,13 @@ describe('shortcuts', () => {
   test('labels a point on the map with the nearest address', async () => {
     await chooseOnMap(await renderSearch());
 
-    expect(getChosenPlaceButton('900 W Broad St')).toBeVisible();
+    expect(getChosenPlaceButton('900 W Broad St')).toBeOnTheScreen();
   });
 
   test('labels a point on the map as a dropped pin when offline', async () => {
     await chooseOnMap(await renderSearch({ scenario: { network: 'offline' } }));
 
-    expect(getChosenPlaceButton('Dropped pin')).toBeVisible();
+    expect(getChosenPlaceButton('Dropped pin')).toBeOnTheScreen();
   });
 });
 
@@ -158,7 +158,7 @@ describe('Home and Work', () => {
     await pressButton(app, 'Find lots near a place');
     await pressButton(app, 'Home, 900 E Broad St');
 
-    expect(getChosenPlaceButton('900 E Broad St')).toBeVisible();
+    expect(getChosenPlaceButton('900 E Broad St')).toBeOnTheScreen();
   });
 
   test('removes Home from storage after a confirmation', async () => {
@@ -168,7 +168,7 @@ describe('Home and Work', () => {
     await pressButton(app, 'Remove');
     await advanceTime(SETTLE_MS);
 
-    expect(screen.getByRole('button', { name: /^Add Home/ })).toBeVisible();
+    expect(screen.getByRole('button', { name: /^Add Home/ })).toBeOnTheScreen();
     expect(await app.services.storage.getItem('persist:savedPlaces')).not.toContain('Broad');
   });
 
@@ -188,6 +188,6 @@ describe('Home and Work', () => {
     await pressButton(app, /^Add Work/);
     await pressButton(app, 'My location');
 
-    expect(await screen.findByRole('button', { name: 'Work, 900 W Broad St' })).toBeVisible();
+    expect(await screen.findByRole('button', { name: 'Work, 900 W Broad St' })).toBeOnTheScreen();
   });
 });

@@ -34,12 +34,18 @@ export type CacheState = {
   [Name in ResourceName]: ResourceState<ResourceData[Name]> & { _persist: PersistState };
 };
 
+/** The result of dispatching an endpoint's `initiate`. */
+interface QueryRequest<Data> {
+  unwrap(): Promise<Data>;
+  unsubscribe(): void;
+}
+
 interface ResourceOptions<Name extends ResourceName> {
   name: Name;
   schema: z.ZodType<ResourceData[Name]>;
   /** The age from which `refreshIfStale` requests the data again. */
   maxAgeMs: number;
-  fetchData: (dispatch: AppDispatch) => Promise<ResourceData[Name]>;
+  startRequest: (dispatch: AppDispatch) => QueryRequest<ResourceData[Name]>;
 }
 
 export interface Resource<Data> {
@@ -54,7 +60,7 @@ export function createResource<Name extends ResourceName>({
   name,
   schema,
   maxAgeMs,
-  fetchData,
+  startRequest,
 }: ResourceOptions<Name>) {
   type Data = ResourceData[Name];
   const initialState: ResourceState<Data> = { entry: null, requestCount: 0, hasFailed: false };
@@ -86,11 +92,15 @@ export function createResource<Name extends ResourceName>({
       () =>
       async (dispatch, _getState, { clock }) => {
         dispatch(requestStarted());
+        // RTK Query may abort a request without a subscriber when it collects an older response.
+        const request = startRequest(dispatch);
         try {
-          const data = await fetchData(dispatch);
+          const data = await request.unwrap();
           dispatch(requestSucceeded({ data, fetchedAt: clock.now() }));
         } catch {
           dispatch(requestFailed());
+        } finally {
+          request.unsubscribe();
         }
       },
 

@@ -7,7 +7,7 @@ import { Icon, type IconName, Text } from '../../../components';
 import { createThemedStyles, radius, sizes, spacing } from '../../../theme';
 
 const MIN_TILE_WIDTH = 88;
-const MAX_TILE_NOTE_LENGTH = 24;
+const MAX_TILE_NOTE_LENGTH = 20;
 
 interface Amenity {
   icon: IconName;

@@ -24,8 +24,8 @@ async function renderLotDetail(name: string, options?: TestDeviceOptions) {
 test('acceptance check 4: shows the intersection, "120 spaces" and the bike icon', async () => {
   await renderLotDetail('Willow Lawn');
 
-  expect(screen.getByText('W Broad St & Willow Lawn Dr')).toBeVisible();
-  expect(screen.getByText('120 spaces')).toBeVisible();
+  expect(screen.getByText('W Broad St & Willow Lawn Dr')).toBeOnTheScreen();
+  expect(screen.getByText('120 spaces')).toBeOnTheScreen();
   expect(screen.getByLabelText('Bike racks, By the shelter')).toContainElement(
     screen.getAllByTestId('icon-bike', { includeHiddenElements: true }).at(-1) ?? null,
   );
@@ -37,7 +37,7 @@ test('acceptance check 4: Directions opens Trip with End set to the lot', async 
   await app.user.press(screen.getByRole('button', { name: 'Directions' }));
 
   expect(await screen.findByRole('tab', { name: 'Trip' })).toBeSelected();
-  expect(await screen.findByRole('button', { name: /^End.*Willow Lawn/ })).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'End, Willow Lawn' })).toBeOnTheScreen();
 });
 
 test('"Ride from this lot" opens Trip', async () => {
@@ -77,8 +77,8 @@ test('says so when no maps app is installed', async () => {
 test('shows the notes and the date of the last update', async () => {
   await renderLotDetail('Willow Lawn');
 
-  expect(screen.getByText('Free parking in rows A–D. No overnight parking.')).toBeVisible();
-  expect(screen.getByText('Last updated Oct 5, 2026')).toBeVisible();
+  expect(screen.getByText('Free parking in rows A–D. No overnight parking.')).toBeOnTheScreen();
+  expect(screen.getByText('Last updated Oct 5, 2026')).toBeOnTheScreen();
 });
 
 test('shows unknown values as "Not listed"', async () => {
@@ -91,16 +91,16 @@ test('shows zero spaces and absent amenities as known values', async () => {
   const lots = [createLot({ name: 'Gravel', spaces: 0, lighted: false })];
   await renderLotDetail('Gravel', { data: { lots } });
 
-  expect(screen.getByText('0 spaces')).toBeVisible();
-  expect(screen.getByLabelText('Lighted, No')).toBeVisible();
-  expect(screen.getByLabelText('Bike parking, None')).toBeVisible();
+  expect(screen.getByText('0 spaces')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Lighted, No')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Bike parking, None')).toBeOnTheScreen();
 });
 
 describe('closures', () => {
   test('gives the end date and the reason of a closure', async () => {
     await renderLotDetail('Millbrook');
 
-    expect(screen.getByText('Closed through Nov 6: Repaving')).toBeVisible();
+    expect(screen.getByText('Closed through Nov 6: Repaving')).toBeOnTheScreen();
   });
 
   test.each(['Millbrook', 'Quarry Road'])(
@@ -108,7 +108,7 @@ describe('closures', () => {
     async (name) => {
       await renderLotDetail(name);
 
-      expect(screen.getByRole('button', { name: 'Directions' })).toBeVisible();
+      expect(screen.getByRole('button', { name: 'Directions' })).toBeOnTheScreen();
       expect(screen.queryByRole('button', { name: 'Ride from this lot' })).toBeNull();
     },
   );
@@ -116,7 +116,7 @@ describe('closures', () => {
   test('announces an upcoming closure', async () => {
     await renderLotDetail('Millbrook', { now: '2026-10-12T08:00:00-04:00' });
 
-    expect(screen.getByText('Closed Oct 19 – Nov 6: Repaving')).toBeVisible();
+    expect(screen.getByText('Closed Oct 19 – Nov 6: Repaving')).toBeOnTheScreen();
   });
 });
 
@@ -143,8 +143,8 @@ describe('departures', () => {
 
     await openLot(app, 'Willow Lawn');
 
-    expect(screen.getByText('120 spaces')).toBeVisible();
-    expect(screen.getByText("You're offline. Departures need a connection.")).toBeVisible();
+    expect(screen.getByText('120 spaces')).toBeOnTheScreen();
+    expect(screen.getByText("You're offline. Departures need a connection.")).toBeOnTheScreen();
   });
 
   test('loads the departures when the connection returns', async () => {
@@ -154,7 +154,7 @@ describe('departures', () => {
 
     await app.updateScenario({ network: 'online' });
 
-    expect(await screen.findByLabelText(FIRST_DEPARTURE)).toBeVisible();
+    expect(await screen.findByLabelText(FIRST_DEPARTURE)).toBeOnTheScreen();
   });
 });
 

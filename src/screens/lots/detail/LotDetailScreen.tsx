@@ -1,7 +1,7 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -11,6 +11,7 @@ import {
   MapSheetLayout,
   RowSkeleton,
 } from '../../../components';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { createThemedStyles, spacing } from '../../../theme';
 import { createLotMarker } from '../map/markers';
@@ -24,15 +25,14 @@ import { useLotDetail } from './useLotDetail';
 
 const LOT_ZOOM = 15;
 const HALF_HEIGHT_RATIO = 0.69;
-/** Above this text size, a fixed footer would cover most of the sheet. */
-const MAX_FOOTER_FONT_SCALE = 1.3;
 
 export function LotDetailScreen({ navigation, route }: RootScreenProps<'LotDetail'>) {
   const styles = useStyles();
   const { t } = useTranslation();
   const today = useToday();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
-  const hasFooter = useWindowDimensions().fontScale <= MAX_FOOTER_FONT_SCALE;
+  // With large text, a fixed footer would cover most of the sheet.
+  const hasFooter = !useHasLargeText();
   const { lot, departures, failure, isRemoved, retry } = useLotDetail(route.params.lotId);
 
   const { lat, lng } = lot ?? {};
@@ -86,7 +86,7 @@ export function LotDetailScreen({ navigation, route }: RootScreenProps<'LotDetai
         halfHeightRatio={HALF_HEIGHT_RATIO}
         backButton={<BackButton isFloating />}
       >
-        <BottomSheetScrollView contentContainerStyle={styles.content}>
+        <BottomSheetScrollView tabIndex={0} contentContainerStyle={styles.content}>
           {renderContent()}
         </BottomSheetScrollView>
       </MapSheetLayout>

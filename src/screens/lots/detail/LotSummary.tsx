@@ -12,6 +12,7 @@ import { useClosure } from '../useClosure';
 
 /** When the name would get less than this, the distance moves to a line of its own. */
 const MIN_NAME_WIDTH = 180;
+const LONG_NAME_LENGTH = 28;
 
 export function LotSummary({ lot }: { lot: Lot }) {
   const { t } = useTranslation();
@@ -25,7 +26,7 @@ export function LotSummary({ lot }: { lot: Lot }) {
       <View style={styles.titleLine}>
         <Text
           role="heading"
-          variant="title"
+          variant={lot.name.length > LONG_NAME_LENGTH ? 'sheetTitle' : 'title'}
           style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
         >
           {lot.name}

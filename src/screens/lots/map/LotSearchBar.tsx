@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card, Icon, IconButton, Text, Touchable } from '../../../components';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -13,6 +13,9 @@ export function LotSearchBar() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const place = useAppSelector((state) => state.lots.searchedPlace?.label);
+  const { width, fontScale } = useWindowDimensions();
+  const placeholder =
+    width / fontScale > sizes.narrowScreen ? t('lots.search') : t('lots.shortSearch');
 
   return (
     <Card isFloating style={styles.bar}>
@@ -29,7 +32,7 @@ export function LotSearchBar() {
           numberOfLines={1}
           style={styles.label}
         >
-          {place ?? t('lots.search')}
+          {place ?? placeholder}
         </Text>
       </Touchable>
       {place ? (
