@@ -51,7 +51,7 @@ test('gives the reason when no schedule is imported', async () => {
 
 test.each([
   ['ends within 100 m', 'to', '39.0008,-78.0'],
-  ['a latitude out of range', 'from', '91,-78'],
+  ['a malformed coordinate', 'from', 'downtown'],
   ['a time without an offset', 'time', '2026-06-10T07:00:00'],
   ['an unknown lot', 'lotId', 'nowhere'],
   ['an unknown return lot', 'returnLotId', 'nowhere'],

@@ -6,7 +6,8 @@ import {
   getDepartureTime,
   getLine,
 } from '../timetable/timetable.ts';
-import { chooseAccess, chooseEgress, chooseTransfer } from './chooseStops.ts';
+import { chooseAccess, chooseEgress } from './chooseEnds.ts';
+import { chooseTransfer } from './chooseTransfer.ts';
 import { type Leg, listStreetLegs, type RideLeg, toStopPoint } from './itinerary.ts';
 import type { EndLink } from './tripEnds.ts';
 
@@ -35,23 +36,35 @@ function buildRideLeg({ nodes, timetable }: LegSources, ride: Ride): RideLeg {
   };
 }
 
+/** Returns copies of the rides, in one group for each vehicle that the rider boards. */
+function groupByBoarding(journey: Journey): Ride[][] {
+  const boardings: Ride[][] = [];
+  for (const ride of journey) {
+    if (!ride.isInSeat) boardings.push([]);
+    boardings[boardings.length - 1].push({ ...ride });
+  }
+  return boardings;
+}
+
 /** Returns the legs from door to door. */
 export function buildLegs(sources: LegSources, journey: Journey): Leg[] {
   const { timetable } = sources;
-  const rides = journey.map((ride) => ({ ...ride }));
-  const access = chooseAccess(timetable, rides[0], sources.accessLinks);
-  const egress = chooseEgress(timetable, rides[rides.length - 1], sources.egressLinks);
-  const walkDurations = rides.map((ride, index) => {
-    if (index === 0) return access.walkSeconds;
-    return ride.isInSeat ? 0 : chooseTransfer(timetable, rides[index - 1], ride);
-  });
+  const boardings = groupByBoarding(journey);
+  const access = chooseAccess(timetable, boardings[0][0], sources.accessLinks);
+  const egress = chooseEgress(timetable, boardings.flat().at(-1)!, sources.egressLinks);
+  const walkDurations = boardings.map((rides, index) =>
+    index === 0 ? access.walkSeconds : chooseTransfer(timetable, boardings[index - 1], rides),
+  );
 
   const legs: Leg[] = [...access.vehicleLegs];
   let point = access.walkPoint;
-  rides.forEach((ride, index) => {
-    const rideLeg = buildRideLeg(sources, ride);
-    legs.push(...listStreetLegs('walk', point, rideLeg.from, walkDurations[index]), rideLeg);
-    point = rideLeg.to;
+  boardings.forEach((rides, index) => {
+    const rideLegs = rides.map((ride) => buildRideLeg(sources, ride));
+    legs.push(
+      ...listStreetLegs('walk', point, rideLegs[0].from, walkDurations[index]),
+      ...rideLegs,
+    );
+    point = rideLegs[rideLegs.length - 1].to;
   });
   legs.push(...listStreetLegs('walk', point, egress.walkPoint, egress.walkSeconds));
   return [...legs, ...egress.vehicleLegs];

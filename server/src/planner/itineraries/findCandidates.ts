@@ -8,7 +8,7 @@ import {
 } from '../limits.ts';
 import { getEndOffset, getStartOffset, type Itinerary, type SearchAnchor } from './itinerary.ts';
 import { isPractical, searchItineraries } from './searchItineraries.ts';
-import { listWorthwhile, selectItineraries } from './selectItineraries.ts';
+import { hasExcessiveWalk, listWorthwhile, selectItineraries } from './selectItineraries.ts';
 import type { EndLink, TripEnds } from './tripEnds.ts';
 
 /** A short walk takes at most this much longer than the walk to the nearest stop. */
@@ -114,5 +114,9 @@ export function findCandidates(
   for (let searchCount = 0; searchCount < MAX_OTHER_LOT_SEARCH_COUNT; searchCount++) {
     candidates.push(...searchAlternative(findOtherLotEnds(ends, candidates)));
   }
-  return [...candidates, ...searchAlternative(findShortWalkEnds(ends, options))];
+  const shortWalkEnds = findShortWalkEnds(ends, [
+    ...options,
+    ...candidates.filter(hasExcessiveWalk),
+  ]);
+  return [...candidates, ...searchAlternative(shortWalkEnds)];
 }

@@ -1,5 +1,6 @@
 import { findMinimum } from '../../lib/collections.ts';
-import { MAX_OPTION_COUNT, MINUTE_SECONDS } from '../limits.ts';
+import { MAX_END_WALK_METERS, MAX_OPTION_COUNT, MINUTE_SECONDS } from '../limits.ts';
+import { getWalkSeconds } from '../walking.ts';
 import {
   getEndOffset,
   isRide,
@@ -40,6 +41,14 @@ function getCost(itinerary: Itinerary): number {
   return getDuration(itinerary) + getEffort(itinerary);
 }
 
+/** Replacing a one-stop ride joins two walks, which may then be longer than the limit. */
+export function hasExcessiveWalk({ legs, boardingCount }: Itinerary): boolean {
+  const maxSeconds = getWalkSeconds(MAX_END_WALK_METERS);
+  return (
+    boardingCount > 0 && legs.some((leg) => leg.mode === 'walk' && leg.durationSeconds > maxSeconds)
+  );
+}
+
 function haveSameRides(first: Itinerary, second: Itinerary): boolean {
   const [firstRides, secondRides] = [first.legs.filter(isRide), second.legs.filter(isRide)];
   return (
@@ -69,7 +78,10 @@ function isOutweighed(candidate: Itinerary, other: Itinerary): boolean {
 
 /** Returns the candidate with the lowest end offset, any walk, and those that nothing outweighs. */
 export function listWorthwhile(candidates: Itinerary[], anchor: SearchAnchor): Itinerary[] {
-  const byCost = candidates.toSorted((first, second) => getCost(first) - getCost(second));
+  const withinLimits = candidates.filter((candidate) => !hasExcessiveWalk(candidate));
+  const byCost = (withinLimits.length > 0 ? withinLimits : candidates).toSorted(
+    (first, second) => getCost(first) - getCost(second),
+  );
   const best = findMinimum(byCost, (candidate) => getEndOffset(candidate, anchor));
   if (!best) return [];
 

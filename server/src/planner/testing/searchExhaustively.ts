@@ -48,7 +48,7 @@ function findInSeatTrip({ trips }: PlainTimetable, trip: PlainTrip): PlainTrip |
   const [end, start] = [trip.stopTimes[trip.stopTimes.length - 1], next.stopTimes[0]];
   const layoverSeconds = (start.time - end.time) * MINUTE_SECONDS;
   const isShort = layoverSeconds >= 0 && layoverSeconds <= MAX_BLOCK_LAYOVER_SECONDS;
-  return end.stop === start.stop && isShort ? next : undefined;
+  return end.stop === start.stop && end.canAlight && start.canBoard && isShort ? next : undefined;
 }
 
 /** Tries every sequence of rides between two stops. It shares no logic with the planner. */

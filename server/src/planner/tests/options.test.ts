@@ -135,6 +135,32 @@ describe('needless steps', () => {
     ]);
   });
 
+  test('a rider does not board early only to stay on board at a shared stop', async () => {
+    const planner = await createTestPlanner({
+      trips: [
+        'red: A 08:00, B 08:10, B+900 08:14',
+        'inbound block_id=7: B 08:15, B+900 08:19',
+        'outbound block_id=7: B+900 08:25, C 08:40',
+      ],
+    });
+
+    expect(planner.departAt('A', 'C', '08:00')).toEqual([
+      'red A 08:00 B+900 08:14 > outbound B+900 08:25 C 08:40',
+    ]);
+  });
+
+  test('a one-stop ride does not extend the last walk beyond its limit', async () => {
+    const planner = await createTestPlanner({
+      trips: [
+        'red: A 08:00, B+1900 08:10',
+        'hop: B+1600 08:18, B+1540 08:19',
+        'slow: A 08:00, B 08:50',
+      ],
+    });
+
+    expect(planner.departAt('A', 'B', '08:00')).toEqual(['slow A 08:00 B 08:50']);
+  });
+
   test('no walk leads to a stop a few meters away', async () => {
     const planner = await createTestPlanner({ trips: ['red: A 08:00, B 08:10'] });
 

@@ -140,6 +140,14 @@ describe('in-seat transfers', () => {
     ]);
   });
 
+  test('do not pass through a layover at which the next trip has no pickup', async () => {
+    const planner = await createTestPlanner({
+      trips: [blockTrips[0], 'blue block_id=7: B 08:10 pickup_type=1, C 08:20'],
+    });
+
+    expect(planner.departAt('A', 'C', '08:00')).toEqual([]);
+  });
+
   test('come from transfer_type 4', async () => {
     const planner = await createTestPlanner({
       trips: ['red: A 08:00, B 08:10', 'blue: B 08:10, C 08:20'],

@@ -1,6 +1,7 @@
 import type { Feed, Trip } from '../../gtfs/feed.ts';
 import { findMinimum, getOrInsert, groupBy, memoize } from '../../lib/collections.ts';
 import { MAX_BLOCK_LAYOVER_SECONDS, MAX_TRANSFER_WAIT_SECONDS } from '../limits.ts';
+import { canAlight, canBoard } from '../network/patterns.ts';
 import { getEndTime, type Run } from './runs.ts';
 
 export interface InSeatTransfer {
@@ -30,11 +31,16 @@ function isLayoverWithin(from: Run, to: Run, maxSeconds: number): boolean {
   return layoverSeconds >= 0 && layoverSeconds <= maxSeconds;
 }
 
-function meetAtSameStop(from: Run, to: Run): boolean {
+/** A stop without drop-off or pickup between two trips is a layover, which is closed to riders. */
+function meetAtPassengerStop(from: Run, to: Run): boolean {
   const { stopIndexes } = from.pattern.feed.stopTimes;
   const { firstStopTimeIndex, stopTimeCount } = from.patternTrip.trip;
   const lastStopIndex = stopIndexes[firstStopTimeIndex + stopTimeCount - 1];
-  return lastStopIndex === stopIndexes[to.patternTrip.trip.firstStopTimeIndex];
+  return (
+    lastStopIndex === stopIndexes[to.patternTrip.trip.firstStopTimeIndex] &&
+    canAlight(from.pattern, stopTimeCount - 1) &&
+    canBoard(to.pattern, 0)
+  );
 }
 
 /** Links the consecutive runs of each block. `runs` belong to one service day. */
@@ -49,7 +55,7 @@ export function listBlockTransfers(runs: Run[]): InSeatTransfer[] {
       .filter(
         ({ from, to }) =>
           !findInSeatRules(from)?.has(to.patternTrip.trip) &&
-          meetAtSameStop(from, to) &&
+          meetAtPassengerStop(from, to) &&
           isLayoverWithin(from, to, MAX_BLOCK_LAYOVER_SECONDS),
       );
   });

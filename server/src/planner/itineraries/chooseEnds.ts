@@ -8,11 +8,8 @@ import {
 } from '../timetable/timetable.ts';
 import type { EndLink } from './tripEnds.ts';
 
-// The search chooses runs, and takes the first stops that connect them. These functions keep the
-// runs, and move the stops at which the rider boards and alights to those that a rider would choose.
-
-/** The seconds of walking that a second less on board is worth at a transfer. */
-const RIDE_WEIGHT = 0.2;
+// The search takes the first stop that connects to a run. These functions keep the run, and move
+// the trip's first and last stop to those that a rider would choose.
 
 interface EndChoice {
   position: number;
@@ -60,37 +57,4 @@ export function chooseEgress(timetable: Timetable, ride: Ride, links: Map<number
   const choice = chooseEnd(choices, ride.alightPosition);
   ride.alightPosition = choice.position;
   return choice.link;
-}
-
-/** Moves `from.alightPosition` and `to.boardPosition`, and returns the seconds of the walk. */
-export function chooseTransfer(timetable: Timetable, from: Ride, to: Ride): number {
-  const { offsets, nodes, durations, walkSeconds } = timetable.transfers;
-  const fromLine = getLine(timetable, from.run);
-  const toLine = getLine(timetable, to.run);
-  // A loop visits a node twice. The later visit replaces the earlier, and is easier to catch.
-  const boardPositions = new Map<number, number>();
-  for (let position = 0; position < to.alightPosition; position++) {
-    if (canBoard(toLine, position)) boardPositions.set(toLine.nodes[position], position);
-  }
-
-  let best = { cost: Infinity, walkSeconds: 0 };
-  for (let position = from.boardPosition + 1; position < fromLine.nodes.length; position++) {
-    if (!canAlight(fromLine, position)) continue;
-    const node = fromLine.nodes[position];
-    const arrivalTime = getArrivalTime(timetable, fromLine, from.run, position);
-
-    for (let index = offsets[node]; index < offsets[node + 1]; index++) {
-      const boardPosition = boardPositions.get(nodes[index]);
-      if (boardPosition === undefined) continue;
-
-      const gapSeconds = getDepartureTime(timetable, toLine, to.run, boardPosition) - arrivalTime;
-      const cost = walkSeconds[index] - RIDE_WEIGHT * gapSeconds;
-      if (gapSeconds >= durations[index] && cost < best.cost) {
-        best = { cost, walkSeconds: walkSeconds[index] };
-        from.alightPosition = position;
-        to.boardPosition = boardPosition;
-      }
-    }
-  }
-  return best.walkSeconds;
 }
