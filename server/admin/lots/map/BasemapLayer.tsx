@@ -3,6 +3,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import L from 'leaflet';
 import { useEffect, useState } from 'react';
 
+import { groupBy } from '../../../src/lib/collections.ts';
 import { api, getData, type Schemas } from '../../api/client.ts';
 import { MAP_COLORS } from './mapColors.ts';
 import { useMap } from './mapContext.ts';
@@ -29,9 +30,21 @@ function getViewQuery(map: L.Map) {
   return { bbox: edges.map((edge) => edge.toFixed(5)).join(','), zoom: map.getZoom() };
 }
 
-function getFeatureStyle({ properties, geometry }: Feature, color: string, zoom: number) {
-  const weight = LINE_WIDTHS[properties.kind] * WIDTH_GROWTH_PER_ZOOM ** (zoom - REFERENCE_ZOOM);
-  return { color, weight, fillOpacity: 1, stroke: geometry.type === 'LineString' };
+/** Draws all lines of one kind as one SVG path, because a view can hold thousands of streets. */
+function createShapes(features: Feature[], options: L.PathOptions): L.Path[] {
+  const geometries = features.map((feature) => feature.geometry);
+  const areas = geometries.filter((geometry) => geometry.type === 'Polygon');
+  const lines = geometries.filter((geometry) => geometry.type === 'LineString');
+  const toLatLngs = (positions: number[][]) => positions.map(([lng, lat]) => L.latLng(lat, lng));
+  return [
+    ...areas.map((area) =>
+      L.polygon(area.coordinates.map(toLatLngs), { ...options, stroke: false }),
+    ),
+    L.polyline(
+      lines.map((line) => toLatLngs(line.coordinates)),
+      options,
+    ),
+  ];
 }
 
 export function BasemapLayer() {
@@ -55,16 +68,20 @@ export function BasemapLayer() {
     if (!basemap) {
       return;
     }
-    const renderer = L.canvas({ pane: 'tilePane', padding: VIEW_PADDING });
-    const shapes = L.geoJSON(basemap, {
-      interactive: false,
-      style: (geoJsonFeature) => {
-        const feature = geoJsonFeature as Feature;
-        const color = colors[feature.properties.kind];
-        return { ...getFeatureStyle(feature, color, map.getZoom()), renderer };
-      },
-    });
-    const layers = L.layerGroup([shapes, ...createStreetLabels(map, basemap.features)]).addTo(map);
+    const renderer = L.svg({ pane: 'tilePane', padding: VIEW_PADDING });
+    const widthScale = WIDTH_GROWTH_PER_ZOOM ** (map.getZoom() - REFERENCE_ZOOM);
+    const featuresByKind = groupBy(basemap.features, (feature) => feature.properties.kind);
+    const shapes = [...featuresByKind].flatMap(([kind, features]) =>
+      createShapes(features, {
+        renderer,
+        color: colors[kind],
+        weight: LINE_WIDTHS[kind] * widthScale,
+        fillOpacity: 1,
+        interactive: false,
+      }),
+    );
+    const labels = createStreetLabels(map, basemap.features);
+    const layers = L.layerGroup([...shapes, ...labels]).addTo(map);
     return () => {
       layers.remove();
       renderer.remove();

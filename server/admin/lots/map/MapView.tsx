@@ -74,6 +74,7 @@ export function MapView({ label, height, children }: MapViewProps) {
       zoom: 4,
       minZoom: 3,
       maxZoom: 18,
+      zoomSnap: 0.25,
       maxBounds: L.latLngBounds([-85, -180], [85, 180]),
       // The wheel scrolls the page that holds the map.
       scrollWheelZoom: false,
