@@ -69,7 +69,8 @@ export async function renderApp(options: TestDeviceOptions = {}) {
 
   async function launchApp() {
     render(<App services={device.services} />);
-    await screen.findByRole('tab', { name: 'Lots', includeHiddenElements: true });
+    // A notification tap can open a screen that covers the tabs.
+    await screen.findAllByRole('tab', { includeHiddenElements: true });
   }
 
   await launchApp();

@@ -19,12 +19,12 @@ export const about = {
       text: "Nearby lots are worked out on your phone. Searches and trips send the places involved, including your position, to our server, which doesn't keep them. Google supplies the map and sees the area on your screen.",
     },
     device: {
-      title: 'Your places stay on this phone',
-      text: 'Home, Work, your last trip and where you parked are saved only here.',
+      title: 'Your places are saved on this phone',
+      text: 'Home, Work, your last trip and where you parked are not stored anywhere else.',
     },
     feedback: {
       title: 'Feedback goes to program staff',
-      text: 'They see your message, your app version, your type of phone and any email you add.',
+      text: 'They see your message, your app version, your type of phone and any email you add. To limit spam, our server also keeps a scrambled form of your network address for 30 days.',
     },
   },
   credits: {

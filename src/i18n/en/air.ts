@@ -2,10 +2,7 @@ export const air = {
   title: 'Air quality',
   loading: 'Loading the forecast',
   offlineTitle: 'Forecast unavailable offline',
-  empty: {
-    title: 'No forecast yet',
-    message: "Tomorrow's forecast usually arrives in the afternoon.",
-  },
+  empty: 'No forecast yet',
   notPosted: "Tomorrow's forecast not yet posted",
   expected: "Tomorrow's forecast usually arrives in the afternoon.",
   latest: 'Latest',

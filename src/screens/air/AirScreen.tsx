@@ -44,8 +44,8 @@ export function AirScreen() {
     ) : (
       <EmptyState
         illustration="air"
-        title={t('air.empty.title')}
-        message={t('air.empty.message')}
+        title={t('air.empty')}
+        message={t('air.expected')}
         action={{ label: t('common.refresh'), onPress: air.refresh }}
         style={styles.state}
       />

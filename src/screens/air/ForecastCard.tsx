@@ -73,7 +73,7 @@ export function ForecastCard({ forecast }: { forecast: AirForecast }) {
         )}
         <View style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}>
           <AqiBadge category={category} label={t(`air.categories.${category}.short`)} />
-          <Text variant={aqi === null ? 'title' : 'body'} weight="bold" style={styles.text}>
+          <Text variant={aqi === null ? 'sheetTitle' : 'body'} weight="bold" style={styles.text}>
             {aqi !== null && aqi > MAX_SCALE_AQI
               ? t('air.beyondScale')
               : t(`air.headlines.${category}`)}

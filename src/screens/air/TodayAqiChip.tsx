@@ -5,22 +5,24 @@ import { View } from 'react-native';
 import { Chip } from '../../components';
 import { useCachedResource } from '../../hooks/useCachedResource';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useNow } from '../../hooks/useNow';
 import { airResource } from '../../store/cache/resources';
 import { createThemedStyles, radius } from '../../theme';
 import { aqiColors } from '../../theme/aqiColors';
 import { formatSpokenLevel } from './forecastText';
 
-/** Opens the Air tab. Renders nothing without a forecast for today. */
+/** Opens the Air tab. With large text it is left out, so that the search field stays readable. */
 export function TodayAqiChip() {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const today = useFormatter().getCalendarDate(useNow());
   const { data: forecasts } = useCachedResource(airResource);
   const forecast = forecasts?.find(({ forecastDate }) => forecastDate === today);
 
-  if (!forecast) {
+  if (!forecast || hasLargeText) {
     return null;
   }
   const { aqi, category } = forecast;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../../../components';
+import { Button, Notice } from '../../../components';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useIsOnline } from '../../../hooks/useLifecycle';
 import type { FeedbackItem } from '../../../store/feedback/queue';
@@ -17,15 +17,16 @@ export function DeliveryNote({ item }: { item: FeedbackItem }) {
 
   if (item.status === 'failed') {
     return (
-      <Notice
-        tone="neutral"
-        icon="alert-circle-outline"
-        message={t('feedback.notes.failed')}
-        action={{
-          label: t('common.retry'),
-          onPress: () => dispatch(itemRetried(item.submission.id)),
-        }}
-      />
+      <>
+        <Footnote icon="alert-circle-outline" text={t('feedback.notes.failed')} />
+        <Button
+          isCompact
+          variant="secondary"
+          icon="refresh"
+          label={t('common.retry')}
+          onPress={() => dispatch(itemRetried(item.submission.id))}
+        />
+      </>
     );
   }
   if (item.status === 'queued' && !isOnline) {
