@@ -38,6 +38,8 @@ module.exports = [
       'vendor/',
       'coverage/',
       'playwright-report/',
+      'test-results/',
+      'screenshots/',
       'src/api/generated.ts',
     ],
   },
