@@ -52,6 +52,11 @@ module.exports = [
     },
   },
   {
+    // Playwright's fixtures call a `use` function that is unrelated to React's.
+    files: ['e2e/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off' },
+  },
+  {
     files: ['dev/testing/*.js'],
     languageOptions: { globals: { jest: 'readonly' } },
   },
