@@ -112,8 +112,8 @@ test('an inactive lot can be deleted', async ({ admin }) => {
   await admin.request.put(`api/lots/${lot.id}`, { data: { ...lot, active: false } });
   await admin.reload();
 
-  await admin.getByRole('button', { name: 'Delete lot' }).click();
-  await admin.getByRole('dialog').getByRole('button', { name: 'Confirm' }).click();
+  await admin.getByRole('button', { name: 'Delete' }).click();
+  await admin.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
 
   await expect(admin.getByRole('cell', { name: /^Ashgrove/ })).toBeVisible();
   await expect(admin.getByRole('cell', { name: PREFIX })).toBeHidden();

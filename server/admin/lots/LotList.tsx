@@ -6,10 +6,11 @@ import { Link } from 'react-router-dom';
 
 import type { Schemas } from '../api/client.ts';
 import { ListPage } from '../components/ListPage.tsx';
+import { TwoLineText } from '../components/TwoLineText.tsx';
 import { formatClosureDates } from './closures/formatClosureDates.ts';
-import { LotNameText, LotValueText } from './LotCells.tsx';
 import { LotOverviewMap } from './LotOverviewMap.tsx';
 import { LotStatusChip, STATUS_CHOICES } from './lotStatus.tsx';
+import { LotValueText } from './LotValueText.tsx';
 
 type Lot = Schemas['AdminLot'];
 
@@ -62,7 +63,11 @@ export function LotList() {
       empty={{ title: 'No lots yet', hint: 'Add a lot, or import your inventory from a file.' }}
     >
       <DataTable bulkActionButtons={false}>
-        <DataTable.Col<Lot> source="name" label="Lot" render={(lot) => <LotNameText {...lot} />} />
+        <DataTable.Col<Lot>
+          source="name"
+          label="Lot"
+          render={(lot) => <TwoLineText title={lot.name} detail={lot.intersection} />}
+        />
         <DataTable.Col<Lot>
           source="spaces"
           align="right"

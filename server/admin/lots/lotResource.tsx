@@ -1,8 +1,9 @@
 import ParkingIcon from '@mui/icons-material/LocalParkingOutlined';
-import { DeleteWithConfirmButton, useRecordContext, type ResourceProps } from 'react-admin';
+import { useRecordContext, type ResourceProps } from 'react-admin';
 import { Route } from 'react-router-dom';
 
 import type { Schemas } from '../api/client.ts';
+import { DeleteRecordButton } from '../components/DeleteRecordButton.tsx';
 import { CreatePage, EditPage } from '../components/RecordForm.tsx';
 import { ClosuresCard } from './closures/ClosuresCard.tsx';
 import { LotImportPage } from './import/LotImportPage.tsx';
@@ -27,13 +28,10 @@ function DeleteLotButton() {
     return null;
   }
   return (
-    <DeleteWithConfirmButton
-      label="Delete lot"
-      confirmTitle="Delete this lot?"
-      confirmContent="Riders already can’t see it. Deleting also erases its details and closures, and can’t be undone."
-      confirmColor="warning"
-      mutationMode="pessimistic"
-    />
+    <DeleteRecordButton recordName="lot">
+      Riders already can’t see it. Deleting also erases its details and closures, and can’t be
+      undone.
+    </DeleteRecordButton>
   );
 }
 

@@ -1,9 +1,11 @@
 import UploadIcon from '@mui/icons-material/UploadFileOutlined';
 import { Alert, Box, Button, Card, Typography } from '@mui/material';
-import { useRef, useState, type ChangeEvent, type DragEvent } from 'react';
+import { useDropzone } from 'react-dropzone';
 
 import { LOT_FILE_LIMITS } from '../../../src/lots/import/importFields.ts';
 import { formatCount, formatMegabytes } from '../../../src/tabular/limits.ts';
+
+const FILE_EXTENSIONS = '.xlsx,.csv,.tsv,.txt,.geojson,.json';
 
 interface FileStepProps {
   isReading: boolean;
@@ -12,28 +14,13 @@ interface FileStepProps {
 }
 
 export function FileStep({ isReading, error, onSelect }: FileStepProps) {
-  const inputRef = useRef<HTMLInputElement>(null);
-  const [isDragOver, setIsDragOver] = useState(false);
-
-  function selectFirstFile(files: FileList | null) {
-    if (files?.length) {
-      onSelect(files[0]);
-    }
-  }
-
-  function handleInput({ target }: ChangeEvent<HTMLInputElement>) {
-    selectFirstFile(target.files);
-    // Lets the same file be chosen again after it is corrected.
-    target.value = '';
-  }
-
-  function handleDrag(event: DragEvent) {
-    event.preventDefault();
-    setIsDragOver(event.type === 'dragover');
-    if (event.type === 'drop') {
-      selectFirstFile(event.dataTransfer.files);
-    }
-  }
+  const { getRootProps, getInputProps, isDragActive, open } = useDropzone({
+    onDropAccepted: ([file]) => onSelect(file),
+    multiple: false,
+    noClick: true,
+    noKeyboard: true,
+    disabled: isReading,
+  });
 
   return (
     <Card sx={{ p: 3 }}>
@@ -43,17 +30,15 @@ export function FileStep({ isReading, error, onSelect }: FileStepProps) {
         </Alert>
       )}
       <Box
-        onDragOver={handleDrag}
-        onDragLeave={handleDrag}
-        onDrop={handleDrag}
+        {...getRootProps()}
         sx={{
           px: 3,
           py: 6,
           textAlign: 'center',
           border: '2px dashed',
           borderRadius: 1,
-          borderColor: isDragOver ? 'secondary.main' : 'divider',
-          bgcolor: isDragOver ? 'action.selected' : 'background.default',
+          borderColor: isDragActive ? 'secondary.main' : 'divider',
+          bgcolor: isDragActive ? 'action.selected' : 'background.default',
         }}
       >
         <UploadIcon color="secondary" sx={{ fontSize: 44 }} />
@@ -62,17 +47,10 @@ export function FileStep({ isReading, error, onSelect }: FileStepProps) {
           Excel (.xlsx), CSV or GeoJSON, up to {formatCount(LOT_FILE_LIMITS.maxRowCount)} lots and{' '}
           {formatMegabytes(LOT_FILE_LIMITS.maxBytes)}
         </Typography>
-        <Button variant="contained" loading={isReading} onClick={() => inputRef.current?.click()}>
+        <Button variant="contained" loading={isReading} onClick={open}>
           Choose a file
         </Button>
-        <input
-          ref={inputRef}
-          type="file"
-          accept=".xlsx,.csv,.tsv,.txt,.geojson,.json"
-          aria-label="Lot file"
-          onChange={handleInput}
-          hidden
-        />
+        <input {...getInputProps({ accept: FILE_EXTENSIONS, 'aria-label': 'Lot file' })} />
       </Box>
       <Box component="ul" sx={{ typography: 'body1', color: 'text.secondary', mb: 0, pl: 2.5 }}>
         <li>Each lot needs a name, a nearest intersection, a latitude and a longitude.</li>

@@ -1,8 +1,9 @@
 import { Box, Typography } from '@mui/material';
 
 import { LOT_FIELD_LABELS, LOT_FIELDS } from '../../../src/lots/lotFields.ts';
+import { TwoLineText } from '../../components/TwoLineText.tsx';
 import { formatLotValue } from '../formatLotValue.ts';
-import { LotNameText, LotValueText } from '../LotCells.tsx';
+import { LotValueText } from '../LotValueText.tsx';
 import type { ImportPlan } from './importRequests.ts';
 
 type AddedRow = ImportPlan['added'][number];
@@ -12,7 +13,7 @@ type RejectedRow = ImportPlan['rejected'][number];
 const VALUE_FIELDS = ['spaces', 'lighted', 'bikeRacks', 'bikeLockers', 'active'] as const;
 
 export const ADDED_COLUMNS = {
-  Lot: ({ lot }: AddedRow) => <LotNameText {...lot} />,
+  Lot: ({ lot }: AddedRow) => <TwoLineText title={lot.name} detail={lot.intersection} />,
   ...Object.fromEntries(
     VALUE_FIELDS.map((field) => [
       LOT_FIELD_LABELS[field],
@@ -22,7 +23,7 @@ export const ADDED_COLUMNS = {
 };
 
 export const CHANGED_COLUMNS = {
-  Lot: ({ lot }: ChangedRow) => <LotNameText {...lot} />,
+  Lot: ({ lot }: ChangedRow) => <TwoLineText title={lot.name} detail={lot.intersection} />,
   Changes: ({ lot, previousValues }: ChangedRow) =>
     LOT_FIELDS.filter((field) => field in previousValues).map((field) => (
       <Typography key={field} variant="body2" sx={{ maxWidth: 560, overflowWrap: 'anywhere' }}>
@@ -36,7 +37,7 @@ export const CHANGED_COLUMNS = {
 };
 
 export const REJECTED_COLUMNS = {
-  Lot: ({ name }: RejectedRow) => <LotNameText name={name || 'No name'} intersection="" />,
+  Lot: ({ name }: RejectedRow) => <strong>{name || 'No name'}</strong>,
   'What to fix': ({ causes }: RejectedRow) =>
     causes.map((cause) => (
       <Typography key={cause} variant="body2" color="error">
