@@ -43,7 +43,7 @@ export async function openDependencies(entry: EntryDependencies): Promise<AppDep
   const database = openDatabase(config.databaseUrl);
   const events = await listenForEvents(config.databaseUrl, logger);
   const lifecycle = { isStarted: false, shutdown: new AbortController() };
-  const fileParser = createFileParser(lifecycle.shutdown.signal);
+  const fileParser = createFileParser();
   const region = openRegion({ ...entry, database, events, fileParser });
   const pushSender = entry.pushSender ?? new DatabasePushSender(database);
   return { ...entry, pushSender, database, events, fileParser, region, lifecycle };
@@ -52,6 +52,7 @@ export async function openDependencies(entry: EntryDependencies): Promise<AppDep
 export async function closeDependencies(dependencies: AppDependencies): Promise<void> {
   dependencies.lifecycle.shutdown.abort();
   await dependencies.events.close();
+  dependencies.fileParser.close();
   await dependencies.region.close();
   await dependencies.database.$client.end();
 }

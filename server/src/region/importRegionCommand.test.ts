@@ -70,6 +70,7 @@ test('a missing directory is named', async () => {
 test('an import that is killed while storing a file is completed by the next', async () => {
   const { database, databaseUrl, runCommand } = await prepareImport();
   const blocker = await connectClient(databaseUrl);
+  onTestFinished(() => blocker.end());
   await blocker.query('begin; lock table region_file_chunks');
   const countWaiters = async () =>
     (
@@ -80,7 +81,7 @@ test('an import that is killed while storing a file is completed by the next', a
   await expect.poll(countWaiters).toBe(1);
   killedRun.child.kill('SIGKILL');
   await expect(killedRun).rejects.toMatchObject({ signal: 'SIGKILL' });
-  await blocker.end();
+  await blocker.query('rollback');
 
   await runCommand();
 

@@ -43,9 +43,10 @@ async function parseInThread(input: RegionFileInput, signal: AbortSignal): Promi
 
 /**
  * Parses one file at a time and retains the latest results, so that a file that was just validated
- * is not parsed again on activation. `signal` cancels all parsing.
+ * is not parsed again on activation.
  */
-export function createFileParser(signal = new AbortController().signal) {
+export function createFileParser() {
+  const closing = new AbortController();
   const queue = new PQueue({ concurrency: 1 });
   const results = new LRUCache<string, ParsedFile>({
     max: REGION_FILE_KINDS.length,
@@ -59,14 +60,14 @@ export function createFileParser(signal = new AbortController().signal) {
     const runTask = async () => {
       const result =
         results.get(key) ??
-        (await parseInThread({ kind, fileName, bytes: await readBytes() }, signal));
+        (await parseInThread({ kind, fileName, bytes: await readBytes() }, closing.signal));
       results.set(key, result);
       return result;
     };
     return queue.add(runTask, { throwOnTimeout: true });
   }
 
-  return { parse };
+  return { parse, close: () => closing.abort() };
 }
 
 export type FileParser = ReturnType<typeof createFileParser>;
