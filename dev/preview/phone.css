@@ -175,3 +175,8 @@ body > div[style*='safe-area-inset'] {
   width: max-content;
   transform: translate(-50%, -50%);
 }
+
+/* A phone detaches an inactive screen. The web only covers it, which leaves it in the tab order. */
+#phone [aria-hidden='true']:has([tabindex='0']) {
+  visibility: hidden;
+}

@@ -96,7 +96,7 @@ describe('later that day', () => {
     await app.restartAt(NOON);
     await app.choosePlace('End', '42 Orchard Ln');
     await app.press('Plan');
-    await app.press(/Gaskins lot/);
+    await app.press(/^Leave .*Gaskins lot/);
     await app.press('Back to options');
 
     await app.press(PLAN_RETURN);

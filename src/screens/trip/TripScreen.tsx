@@ -133,5 +133,5 @@ export function TripScreen({ route, navigation }: TabScreenProps<'Trip'>) {
 }
 
 const styles = StyleSheet.create({
-  sheetContent: { gap: spacing.md, paddingBottom: spacing.lg },
+  sheetContent: { gap: spacing.md, paddingTop: 2, paddingBottom: spacing.lg },
 });

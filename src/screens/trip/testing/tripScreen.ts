@@ -102,12 +102,15 @@ export async function renderTrip({ fontScale = 1, ...options }: TripTestOptions 
 
 /** Plans from My location to `WORK`. */
 export async function renderPlannedTrip({
-  access = 'Transit',
+  access,
   ...options
 }: TripTestOptions & { access?: string } = {}) {
   const app = await renderTrip(options);
-  await app.choosePlace('End', WORK.label);
-  await app.press(access, 'radio');
+  fireEvent(getMap(), 'longPress', { lat: WORK.lat, lng: WORK.lng });
+  await app.press('End here');
+  if (access) {
+    await app.press(access, 'radio');
+  }
   await app.press('Plan');
   return app;
 }
