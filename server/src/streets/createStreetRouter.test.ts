@@ -210,13 +210,13 @@ describe('barriers and snapping', () => {
     expect(await findDistance(map, 'drive', '200,95 700,0')).toBe(595);
   });
 
-  test('a car does not snap to the motorway behind a house', async () => {
+  test('a car snaps to an ordinary street even from the edge of a motorway', async () => {
     const map = [
       createStreet('0,0 2000,0'),
       createStreet('0,0 0,150 2000,150 2000,0', { highway: 'motorway' }),
     ];
 
-    expect(await findDistance(map, 'drive', '500,120 900,0')).toBe(520);
+    expect(await findDistance(map, 'drive', '500,148 900,0')).toBe(548);
   });
 
   test('an estimated walk does not cross a known river', async () => {

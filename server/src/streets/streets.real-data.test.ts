@@ -27,6 +27,17 @@ test('a drive from the western suburbs to City Hall takes 15 to 30 minutes', () 
   expect(path?.durationSeconds).toBeGreaterThan(900);
 });
 
+test('a drive to a point beside a motorway ramp ends on the ordinary street', () => {
+  const path = router.findPath(
+    'drive',
+    { lat: 37.63895, lng: -77.5733 },
+    { lat: 37.648, lng: -77.595 },
+    1800,
+  );
+
+  expect(path?.distanceMeters).toBeLessThan(5000);
+});
+
 test('no walk near downtown crosses the James River except along a mapped way', () => {
   const banks = streets.areas
     .filter(({ name }) => name === 'James River')

@@ -62,13 +62,20 @@ export class Snapper {
     let anchors: Anchor[] = [];
     for (const radiusMeters of SEARCH_RADII_METERS) {
       candidates = this.#listCandidates(coordinate, radiusMeters, isUsable);
-      anchors = this.#selectAnchors(coordinate, candidates);
+      anchors = this.#selectAnchors(
+        coordinate,
+        candidates.filter(({ edgeIndex }) => !this.#isMotorway(edgeIndex)),
+      );
       if (
         anchors.length > 0 &&
         anchors[0].distanceMeters + ANCHOR_TOLERANCE_METERS <= radiusMeters
       ) {
         break;
       }
+    }
+    // Starting or ending on a motorway forces a long detour, so it is the last resort.
+    if (anchors.length === 0) {
+      anchors = this.#selectAnchors(coordinate, candidates);
     }
     return { coordinate, anchors, isEnclosed: candidates.length > 0 && anchors.length === 0 };
   }
@@ -104,14 +111,16 @@ export class Snapper {
     return anchors;
   }
 
+  #isMotorway(edgeIndex: number): boolean {
+    const roadClass = getRoadClass(this.#streets, this.#streets.edges.wayIndexes[edgeIndex]);
+    return roadClass === 'motorway' || roadClass === 'ramp';
+  }
+
   /** Nobody enters a motorway, a bridge or a tunnel from beside it. */
   #isAccessible(point: Coordinate, { edgeIndex, coordinate, distanceMeters }: Candidate): boolean {
     const wayIndex = this.#streets.edges.wayIndexes[edgeIndex];
-    const roadClass = getRoadClass(this.#streets, wayIndex);
     const hasLimitedAccess =
-      roadClass === 'motorway' ||
-      roadClass === 'ramp' ||
-      hasWayFlag(this.#streets, wayIndex, WayFlag.gradeSeparated);
+      this.#isMotorway(edgeIndex) || hasWayFlag(this.#streets, wayIndex, WayFlag.gradeSeparated);
     return (
       distanceMeters <= STREET_HALF_WIDTH_METERS ||
       (!hasLimitedAccess && !this.#barriers.isObstructed(point, coordinate))
