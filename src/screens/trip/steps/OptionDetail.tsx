@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { RouteOption } from '../../../api/generated';
 import { Button, FadeInView, Notice, Text } from '../../../components';
@@ -19,6 +19,8 @@ import { returnIcons } from '../ParkingCard';
 import { StepRow } from './StepRow';
 import type { TimelineRow } from './timeline';
 
+const MIN_TITLE_WIDTH = 170;
+
 interface OptionDetailProps {
   option: RouteOption;
   rows: TimelineRow[];
@@ -30,6 +32,7 @@ export function OptionDetail({ option, rows, focusedRow, onRowPress }: OptionDet
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const formatter = useFormatter();
+  const { fontScale } = useWindowDimensions();
   const countdown = findCountdown(option, useNow());
   const vehicle = useAppSelector((state) => getVehicle(state.trip.query.access));
   const parkStep = findParkStep(option);
@@ -38,7 +41,7 @@ export function OptionDetail({ option, rows, focusedRow, onRowPress }: OptionDet
   return (
     <FadeInView style={styles.detail}>
       <View accessible style={styles.header}>
-        <View style={styles.titles}>
+        <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
           <Text role="heading" variant="header" weight="extraBold" isTabular>
             {formatTimeRange(option, formatter)}
           </Text>
@@ -82,5 +85,5 @@ export function OptionDetail({ option, rows, focusedRow, onRowPress }: OptionDet
 const styles = StyleSheet.create({
   detail: { gap: 14, paddingHorizontal: spacing.gutter, paddingTop: 2 },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
+  titles: { flexGrow: 1, flexShrink: 1 },
 });
