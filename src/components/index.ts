@@ -4,6 +4,7 @@ export { Card } from './Card';
 export { Chip } from './Chip';
 export { ChipRow } from './ChipRow';
 export { useConfirm } from './ConfirmDialog';
+export { ContentPlaceholder } from './ContentPlaceholder';
 export { DetailHeader } from './DetailHeader';
 export { DetailScrollView } from './DetailScrollView';
 export { EmptyState } from './EmptyState';

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import {
-  EmptyState,
-  FailureState,
+  ContentPlaceholder,
   LastUpdatedNotice,
   Screen,
   TabHeader,
@@ -24,33 +23,8 @@ export function AirScreen() {
   const { timeZone } = useFormatter();
   const nowMs = useNow();
   const air = useCachedResource(airResource);
-
-  function renderContent() {
-    if (!air.data) {
-      return air.failure ? (
-        <FailureState
-          failure={air.failure}
-          offlineTitle={t('air.offlineTitle')}
-          onRetry={air.refresh}
-          style={styles.state}
-        />
-      ) : (
-        <AirSkeleton />
-      );
-    }
-    const outlook = findOutlook(air.data, nowMs, timeZone);
-    return outlook ? (
-      <Forecasts outlook={outlook} history={air.data} />
-    ) : (
-      <EmptyState
-        illustration="air"
-        title={t('air.empty')}
-        message={t('air.expected')}
-        action={{ label: t('common.refresh'), onPress: air.refresh }}
-        style={styles.state}
-      />
-    );
-  }
+  const forecasts = air.data ?? [];
+  const outlook = findOutlook(forecasts, nowMs, timeZone);
 
   return (
     <Screen>
@@ -63,7 +37,22 @@ export function AirScreen() {
         }
       >
         <LastUpdatedNotice resource={air} />
-        {renderContent()}
+        {outlook ? (
+          <Forecasts outlook={outlook} history={forecasts} />
+        ) : (
+          <ContentPlaceholder
+            request={air}
+            isEmpty={air.data !== undefined}
+            emptyState={{
+              illustration: 'air',
+              title: t('air.empty'),
+              message: t('air.expected'),
+              action: { label: t('common.refresh'), onPress: air.refresh },
+            }}
+            offlineTitle={t('air.offlineTitle')}
+            skeleton={<AirSkeleton />}
+          />
+        )}
       </ScrollView>
     </Screen>
   );
@@ -71,5 +60,4 @@ export function AirScreen() {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
-  state: { marginTop: spacing.xxl },
 });

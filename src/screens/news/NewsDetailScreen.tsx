@@ -3,10 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import type { NewsPost } from '../../api/generated';
 import {
+  ContentPlaceholder,
   DetailHeader,
   DetailScrollView,
-  EmptyState,
-  FailureState,
   IconButton,
   LastUpdatedNotice,
   Screen,
@@ -39,43 +38,32 @@ export function NewsDetailScreen({ navigation, route }: RootScreenProps<'NewsDet
   const { t } = useTranslation();
   const { post, isRemoved, ...request } = useNewsPost(route.params.postId, route.params.listedPost);
 
-  function renderContent() {
-    if (post) {
-      return (
-        <>
-          <LastUpdatedNotice resource={request} />
-          <Article post={post} />
-        </>
-      );
-    }
-    if (isRemoved) {
-      return (
-        <EmptyState
-          illustration="news"
-          title={t('news.detail.removed.title')}
-          message={t('news.detail.removed.message')}
-          action={{ label: t('news.detail.removed.action'), onPress: () => navigation.goBack() }}
-          style={styles.state}
-        />
-      );
-    }
-    return request.failure ? (
-      <FailureState
-        failure={request.failure}
-        offlineTitle={t('news.detail.offlineTitle')}
-        onRetry={request.refresh}
-        style={styles.state}
-      />
-    ) : (
-      <ArticleSkeleton />
-    );
-  }
-
   return (
     <Screen>
       <DetailHeader title={t('news.title')} trailing={post && <ShareButton post={post} />} />
       <DetailScrollView tabIndex={0} contentContainerStyle={styles.content}>
-        {renderContent()}
+        {post ? (
+          <>
+            <LastUpdatedNotice resource={request} />
+            <Article post={post} />
+          </>
+        ) : (
+          <ContentPlaceholder
+            request={request}
+            isEmpty={isRemoved}
+            emptyState={{
+              illustration: 'news',
+              title: t('news.detail.removed.title'),
+              message: t('news.detail.removed.message'),
+              action: {
+                label: t('news.detail.removed.action'),
+                onPress: () => navigation.goBack(),
+              },
+            }}
+            offlineTitle={t('news.detail.offlineTitle')}
+            skeleton={<ArticleSkeleton />}
+          />
+        )}
       </DetailScrollView>
     </Screen>
   );
@@ -83,5 +71,4 @@ export function NewsDetailScreen({ navigation, route }: RootScreenProps<'NewsDet
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, paddingTop: spacing.sm },
-  state: { marginTop: spacing.xxl },
 });

@@ -6,8 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import type { NewsPost } from '../../api/generated';
 import {
-  EmptyState,
-  FailureState,
+  ContentPlaceholder,
   LastUpdatedNotice,
   Screen,
   TabHeader,
@@ -40,30 +39,6 @@ export function NewsScreen() {
     feed.discardOlderPages();
   }
 
-  function renderPlaceholder() {
-    if (news.data) {
-      return (
-        <EmptyState
-          illustration="news"
-          title={t('news.empty.title')}
-          message={t('news.empty.message')}
-          action={{ label: t('common.refresh'), onPress: news.refresh }}
-          style={styles.state}
-        />
-      );
-    }
-    return news.failure ? (
-      <FailureState
-        failure={news.failure}
-        offlineTitle={t('news.offlineTitle')}
-        onRetry={news.refresh}
-        style={styles.state}
-      />
-    ) : (
-      <PostCardSkeletons count={4} accessibilityLabel={t('news.loading')} />
-    );
-  }
-
   return (
     <Screen>
       <TabHeader title={t('news.title')} trailing={<AlertsChip />} />
@@ -82,7 +57,20 @@ export function NewsScreen() {
         onEndReached={feed.loadNextPage}
         onEndReachedThreshold={1}
         ListHeaderComponent={<LastUpdatedNotice resource={news} style={styles.notice} />}
-        ListEmptyComponent={renderPlaceholder()}
+        ListEmptyComponent={
+          <ContentPlaceholder
+            request={news}
+            isEmpty={news.data !== undefined}
+            emptyState={{
+              illustration: 'news',
+              title: t('news.empty.title'),
+              message: t('news.empty.message'),
+              action: { label: t('common.refresh'), onPress: news.refresh },
+            }}
+            offlineTitle={t('news.offlineTitle')}
+            skeleton={<PostCardSkeletons count={4} accessibilityLabel={t('news.loading')} />}
+          />
+        }
         ListFooterComponent={
           feed.posts.length === 0 ? null : (
             <FeedFooter
@@ -100,5 +88,4 @@ export function NewsScreen() {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
   notice: { marginBottom: spacing.md },
-  state: { marginTop: spacing.xxl },
 });

@@ -5,9 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { VanpoolOpening } from '../../../api/generated';
 import {
+  ContentPlaceholder,
   DetailHeader,
-  EmptyState,
-  FailureState,
   LastUpdatedNotice,
   Screen,
   ThemedRefreshControl,
@@ -29,34 +28,9 @@ export function VanpoolsScreen({ navigation }: RootScreenProps<'Vanpools'>) {
   const openings = useOpenings();
   const isSubscribed = useAppSelector((state) => state.alerts.preferences.vanpool);
 
-  function renderPlaceholder() {
-    if (openings.data) {
-      const refreshAction = { label: t('common.refresh'), onPress: openings.refresh };
-      const subscribeAction = {
-        label: t('vanpools.empty.action'),
-        onPress: () => navigation.navigate('Notifications'),
-      };
-      return (
-        <EmptyState
-          illustration="van"
-          title={t('vanpools.empty.title')}
-          message={t('vanpools.empty.message')}
-          action={isSubscribed ? refreshAction : subscribeAction}
-          style={styles.state}
-        />
-      );
-    }
-    return openings.failure ? (
-      <FailureState
-        failure={openings.failure}
-        offlineTitle={t('vanpools.offlineTitle')}
-        onRetry={openings.refresh}
-        style={styles.state}
-      />
-    ) : (
-      <OpeningSkeletons />
-    );
-  }
+  const emptyAction = isSubscribed
+    ? { label: t('common.refresh'), onPress: openings.refresh }
+    : { label: t('vanpools.empty.action'), onPress: () => navigation.navigate('Notifications') };
 
   return (
     <Screen>
@@ -71,7 +45,20 @@ export function VanpoolsScreen({ navigation }: RootScreenProps<'Vanpools'>) {
           <ThemedRefreshControl refreshing={openings.isRefreshing} onRefresh={openings.refresh} />
         }
         ListHeaderComponent={<LastUpdatedNotice resource={openings} style={styles.notice} />}
-        ListEmptyComponent={renderPlaceholder()}
+        ListEmptyComponent={
+          <ContentPlaceholder
+            request={openings}
+            isEmpty={openings.data !== undefined}
+            emptyState={{
+              illustration: 'van',
+              title: t('vanpools.empty.title'),
+              message: t('vanpools.empty.message'),
+              action: emptyAction,
+            }}
+            offlineTitle={t('vanpools.offlineTitle')}
+            skeleton={<OpeningSkeletons />}
+          />
+        }
       />
     </Screen>
   );
@@ -79,5 +66,4 @@ export function VanpoolsScreen({ navigation }: RootScreenProps<'Vanpools'>) {
 
 const styles = StyleSheet.create({
   notice: { marginBottom: spacing.md },
-  state: { marginTop: spacing.xxl },
 });
