@@ -50,3 +50,13 @@ export async function dropDatabase(databaseUrl: string): Promise<void> {
   const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
   await queryServer(databaseUrl, `drop database if exists ${name} with (force)`);
 }
+
+/** Drops the database and every database whose name starts with its name. */
+export async function dropDatabasesByPrefix(databaseUrl: string): Promise<void> {
+  const { rows } = await queryServer(
+    databaseUrl,
+    'select datname from pg_database where starts_with(datname, $1)',
+    [getDatabaseName(databaseUrl)],
+  );
+  await Promise.all(rows.map((row) => dropDatabase(replaceDatabaseName(databaseUrl, row.datname))));
+}

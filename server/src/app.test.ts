@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 
 import { createTestApp } from '../test/createTestApp.ts';
 import { createSubmission, DEVICE_ID } from './feedback/testing/createSubmission.ts';
@@ -44,7 +44,10 @@ test("the log has each route's pattern, and no coordinates, search text or devic
 
 test("a failed query is logged without the rider's data", async () => {
   const { client, database, lines } = await createAppWithLog();
-  await database.execute(sql`alter table feedback_items add check (false)`);
+  await database.execute(sql`alter table feedback_items add constraint always_fails check (false)`);
+  onTestFinished(async () => {
+    await database.execute(sql`alter table feedback_items drop constraint always_fails`);
+  });
 
   await client.post('/feedback', createSubmission({ replyEmail: 'rider@example.com' }));
 

@@ -1,22 +1,14 @@
 import { fileURLToPath } from 'node:url';
 
-import { Temporal } from 'temporal-polyfill';
 import { z } from 'zod';
+
+import { isTimeZone } from './lib/calendar.ts';
 
 const AIRNOW_URL = 'https://files.airnowtech.org/airnow/today/reportingarea.dat';
 
 /** A fault in the environment that the operator must correct. */
 export class ConfigError extends Error {
   override name = 'ConfigError';
-}
-
-function isTimeZone(name: string): boolean {
-  try {
-    Temporal.Now.zonedDateTimeISO(name);
-    return true;
-  } catch {
-    return false;
-  }
 }
 
 function isSecureOrigin(url: string): boolean {
@@ -50,8 +42,10 @@ const environmentSchema = z.object({
 
 export type Environment = Record<string, string | undefined>;
 
+/** An empty variable, as an environment file often has, counts as unset. */
 function parseEnvironment<Schema extends z.ZodType>(schema: Schema, environment: Environment) {
-  const result = schema.safeParse(environment);
+  const setEntries = Object.entries(environment).filter(([, value]) => value !== '');
+  const result = schema.safeParse(Object.fromEntries(setEntries));
   if (!result.success) {
     const causes = result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`);
     throw new ConfigError(`Invalid configuration: ${causes.join('; ')}.`);

@@ -1,6 +1,10 @@
 import type { TestProject } from 'vitest/node';
 
-import { createDatabaseIfAbsent, dropDatabase, generateDatabaseUrl } from '../dev/databases.ts';
+import {
+  createDatabaseIfAbsent,
+  dropDatabasesByPrefix,
+  generateDatabaseUrl,
+} from '../dev/databases.ts';
 import { migrateDatabase } from '../src/db/migrate.ts';
 
 declare module 'vitest' {
@@ -9,11 +13,11 @@ declare module 'vitest' {
   }
 }
 
-/** Migrates one database for the run. Each test works on its own copy. */
+/** Migrates one database for the run. Tests work on copies that are named after it. */
 export default async function createTemplateDatabase(project: TestProject) {
   const databaseUrl = generateDatabaseUrl();
   await createDatabaseIfAbsent(databaseUrl);
   await migrateDatabase(databaseUrl);
   project.provide('templateDatabaseUrl', databaseUrl);
-  return () => dropDatabase(databaseUrl);
+  return () => dropDatabasesByPrefix(databaseUrl);
 }

@@ -108,6 +108,10 @@ describe('malformed files', () => {
     expect(() => parseRows({}, fields)).toThrow(expectedMessage);
   });
 
+  test('drops the NUL character, which PostgreSQL cannot store', () => {
+    expect(parseRows({ agency: 'Valley\0 Air' })[0].agency).toBe('Valley Air');
+  });
+
   test('names the area when the file has no row for it', () => {
     expect(() => parseReportingAreas('<html>Maintenance</html>', TEST_AREA)).toThrow(
       'no row is for the area "Alder Falls, VA"',

@@ -45,8 +45,14 @@ const POLLUTANTS_BY_CODE = new Map<string, Pollutant>([
  * are not validated, so a fault in one of them cannot block this area's forecast.
  */
 export function parseReportingAreas(text: string, area: ReportingArea): IssuedForecast[] {
+  // PostgreSQL cannot store the NUL character, in a forecast or in an error message.
+  const storableText = text.replaceAll('\0', '');
   // fastMode disables quote handling: discussions contain unpaired quotation marks.
-  const { data } = Papa.parse<string[]>(text, { delimiter: '|', newline: '\n', fastMode: true });
+  const { data } = Papa.parse<string[]>(storableText, {
+    delimiter: '|',
+    newline: '\n',
+    fastMode: true,
+  });
   const areaLines = data
     .map((fields, index) => ({ fields, lineNumber: index + 1 }))
     .filter(({ fields }) => fields[FIELD_INDEX.area] === area.name)

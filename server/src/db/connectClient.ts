@@ -1,14 +1,11 @@
 import pg from 'pg';
 
 import { ConfigError } from '../config.ts';
+import { CONNECTION_OPTIONS } from './connectionOptions.ts';
 
 /** Opens one connection outside the pool. A failure says what to start or set. */
 export async function connectClient(databaseUrl: string): Promise<pg.Client> {
-  const client = new pg.Client({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: 5000,
-    keepAlive: true,
-  });
+  const client = new pg.Client({ connectionString: databaseUrl, ...CONNECTION_OPTIONS });
   try {
     await client.connect();
     return client;

@@ -2,8 +2,9 @@ import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 
+import { CONNECTION_OPTIONS } from './connectionOptions.ts';
+
 const POOL_SIZE = 10;
-const CONNECTION_TIMEOUT_MS = 5000;
 
 /** `$client` is the connection pool. */
 export type Database = NodePgDatabase & { $client: pg.Pool };
@@ -19,8 +20,7 @@ export function openDatabase(databaseUrl: string): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: POOL_SIZE,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
+    ...CONNECTION_OPTIONS,
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));

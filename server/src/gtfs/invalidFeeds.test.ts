@@ -24,6 +24,14 @@ test.each<[string, FeedOverrides]>([
     { 'agency.txt': ['agency_name,agency_timezone', 'Valley,Eastern'] },
   ],
   [
+    'agency.txt, line 2: agency_timezone "PST" is not a time zone',
+    { 'agency.txt': ['agency_name,agency_timezone', 'Valley,PST'] },
+  ],
+  [
+    'stops.txt, line 5: stop_lat "91" is not a number',
+    { 'stops.txt': [STOPS_HEADER, 'A,"Ash\nnorth\nside",39,-78', 'B,"Birch\nsouth",91,-78'] },
+  ],
+  [
     'stops.txt, line 1: the header has no column named stop_lon.',
     { 'stops.txt': ['stop_id,stop_name,stop_lat'] },
   ],

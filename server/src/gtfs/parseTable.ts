@@ -35,6 +35,14 @@ function isBlank(field: string): boolean {
   return field.trim() === '';
 }
 
+function countLineBreaks(text: string): number {
+  let count = 0;
+  for (let index = text.indexOf('\n'); index !== -1; index = text.indexOf('\n', index + 1)) {
+    count += 1;
+  }
+  return count;
+}
+
 /** Streams CSV text and calls `handleRow` for each row below the header that is not blank. */
 export function parseTable<ColumnName extends string>(
   stream: Readable,
@@ -46,19 +54,24 @@ export function parseTable<ColumnName extends string>(
   const row = new Row(fileName);
   let columns: Record<ColumnName, Column> | undefined;
   let receivedLength = 0;
+  let receivedLineCount = 0;
+  let parsedLineCount = 0;
 
   function handleChunk({ data, errors, meta }: Papa.ParseResult<string[]>) {
     // An error beyond the chunk's rows belongs to an incomplete row, which is parsed again.
     const quoteErrorIndex = errors.find((error) => error.type === 'Quotes')?.row;
-    const firstLineNumber = row.lineNumber + 1;
-    if (row.lineNumber + data.length > maxLineCount) {
+    // Searching the fields for line breaks is slow, so only a surplus of lines starts it.
+    const mayHaveMultilineField = receivedLineCount > parsedLineCount + data.length;
+    if (parsedLineCount + data.length > maxLineCount) {
       const limit = maxLineCount.toLocaleString('en-US');
       throw new InputFileError(fileName, `the file has more than the limit of ${limit} lines.`);
     }
-    for (const fields of data) {
+    for (let index = 0; index < data.length; index++) {
+      const fields = data[index];
       row.fields = fields;
-      row.lineNumber += 1;
-      if (row.lineNumber - firstLineNumber === quoteErrorIndex) {
+      row.lineNumber = parsedLineCount + 1;
+      parsedLineCount += mayHaveMultilineField ? 1 + countLineBreaks(fields.join('')) : 1;
+      if (index === quoteErrorIndex) {
         throw row.createError('a quotation mark is not closed, or is followed by more text.');
       }
       if (fields.every(isBlank)) {
@@ -73,13 +86,14 @@ export function parseTable<ColumnName extends string>(
     if (receivedLength - meta.cursor > MAX_LINE_LENGTH) {
       const limit = MAX_LINE_LENGTH.toLocaleString('en-US');
       const cause = `the line is longer than ${limit} characters, or a quotation mark is not closed.`;
-      throw new InputFileError(fileName, cause, row.lineNumber + 1);
+      throw new InputFileError(fileName, cause, parsedLineCount + 1);
     }
   }
 
   async function* readText() {
     for await (const text of stream.setEncoding('utf8')) {
       receivedLength += text.length;
+      receivedLineCount += countLineBreaks(text);
       yield text;
     }
     // The parser accepts a CR after a closing quotation mark only if a LF follows.

@@ -1,3 +1,4 @@
+import { isTimeZone } from '../lib/calendar.ts';
 import type { FeedArchive } from './FeedArchive.ts';
 import type { Column, Row } from './Row.ts';
 
@@ -8,9 +9,7 @@ const AGENCIES = {
 
 function getTimeZone(row: Row, column: Column): string {
   const timeZone = row.getRequiredText(column);
-  try {
-    new Intl.DateTimeFormat('en-US', { timeZone });
-  } catch {
+  if (!isTimeZone(timeZone)) {
     throw row.createValueError(column, 'is not a time zone such as America/New_York');
   }
   return timeZone;

@@ -14,3 +14,13 @@ export function getCalendarDate(epochMs: number, timeZone: string): CalendarDate
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
   return Temporal.PlainDate.from(date).add({ days: dayCount }).toString();
 }
+
+/** True for an IANA name. Intl alone would accept `PST`, and Temporal alone `-05:00`. */
+export function isTimeZone(name: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone: name });
+    return !/^[+-]/.test(toZonedDateTime(0, name).timeZoneId);
+  } catch {
+    return false;
+  }
+}

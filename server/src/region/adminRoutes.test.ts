@@ -61,6 +61,16 @@ describe('upload', () => {
     expect(await listStatuses()).toEqual([]);
   });
 
+  test('checks a deleted file again when it returns under another extension', async () => {
+    const { staff, upload } = await createStaffApp();
+    const addresses = createAddresses('Maple Ave');
+    await staff.delete(`${PATH}/${(await upload(addresses)).body.id}`);
+
+    const response = await upload({ ...addresses, fileName: 'addresses.xlsx' });
+
+    expect(response.status).toBe(400);
+  });
+
   test('refuses a file over the size limit by its declared length', async () => {
     const { upload } = await createStaffApp();
 

@@ -11,6 +11,15 @@ function doBoundsIntersect([west, south, east, north]: BoundingBox, other: Bound
   return west <= otherEast && otherWest <= east && south <= otherNorth && otherSouth <= north;
 }
 
+/** True if `activeFiles` has other files, and none of them covers any of `file`'s area. */
+export function isInOtherArea(file: RegionFile, activeFiles: RegionFile[]): boolean {
+  const otherFiles = activeFiles.filter(({ id }) => id !== file.id);
+  return (
+    otherFiles.length > 0 &&
+    !otherFiles.some(({ report }) => doBoundsIntersect(report.bounds, file.report.bounds))
+  );
+}
+
 export function toFileSummary(file: RegionFile): RegionFileSummary {
   const { sha256, activationOrder, report, ...fields } = file;
   const { counts, schedule, warnings } = report;
@@ -31,9 +40,7 @@ export async function describeFile(
     : otherFiles.find(({ kind }) => kind === file.kind && kind !== 'schedule');
   return {
     ...toFileSummary(file),
-    isInOtherArea:
-      otherFiles.length > 0 &&
-      !otherFiles.some(({ report }) => doBoundsIntersect(report.bounds, file.report.bounds)),
+    isInOtherArea: isInOtherArea(file, activeFiles),
     overlaps: listOverlaps(file, otherFiles, today),
     coverageWithFile: listCoverage(isActive ? activeFiles : [...activeFiles, file], today),
     coverageWithoutFile: listCoverage(otherFiles, today),

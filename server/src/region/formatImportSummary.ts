@@ -14,12 +14,15 @@ const COUNT_LABELS: Record<CountName, string> = {
   skippedRows: 'skipped rows',
 };
 
+const OTHER_AREA_WARNING =
+  'This file covers a different area than the other region files. Check for swapped coordinates or missing minus signs.';
+
 function formatWarning(warning: string): string {
   return `  Warning: ${warning}`;
 }
 
 export function formatImportSummary({ files, lots }: RegionImportResult): string {
-  const lines = files.flatMap(({ file: { fileName, report }, isChanged }) => {
+  const lines = files.flatMap(({ file: { fileName, report }, isChanged, isInOtherArea }) => {
     const facts = report.counts.map(
       ({ name, count }) => `${COUNT_LABELS[name]}: ${formatCount(count)}`,
     );
@@ -29,7 +32,8 @@ export function formatImportSummary({ files, lots }: RegionImportResult): string
       );
     }
     const outcome = isChanged ? 'activated' : 'unchanged';
-    return [`${fileName}: ${outcome} (${facts.join(', ')})`, ...report.warnings.map(formatWarning)];
+    const warnings = isInOtherArea ? [OTHER_AREA_WARNING, ...report.warnings] : report.warnings;
+    return [`${fileName}: ${outcome} (${facts.join(', ')})`, ...warnings.map(formatWarning)];
   });
   if (lots) {
     lines.push(

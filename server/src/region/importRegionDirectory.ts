@@ -2,13 +2,16 @@ import { readFile } from 'node:fs/promises';
 
 import { importLotFile } from '../lots/importLotFile.ts';
 import { COMMAND_LINE_ACTOR } from '../staff/audit.ts';
+import { isInOtherArea } from './describeFile.ts';
 import { type ImportDependencies, importRegionFile } from './files/importRegionFile.ts';
+import { listActiveFiles } from './files/queries.ts';
 import { activateFiles } from './files/versions.ts';
 import type { RegionDirectoryEntry } from './listRegionDirectory.ts';
+import { summarizeFiles } from './selectServedFiles.ts';
 import type { RegionFile } from './tables.ts';
 
 export interface RegionImportResult {
-  files: { file: RegionFile; isChanged: boolean }[];
+  files: { file: RegionFile; isChanged: boolean; isInOtherArea: boolean }[];
   lots?: Awaited<ReturnType<typeof importLotFile>>;
 }
 
@@ -21,6 +24,7 @@ export async function importRegionDirectory(
   entries: RegionDirectoryEntry[],
   onEntryStart: (entry: RegionDirectoryEntry, entryIndex: number) => void = () => {},
 ): Promise<RegionImportResult> {
+  const previousFiles = await listActiveFiles(dependencies.database);
   const files: RegionFile[] = [];
   let lots: RegionImportResult['lots'];
 
@@ -29,7 +33,8 @@ export async function importRegionDirectory(
     const { kind, fileName } = entry;
     const bytes = await readFile(entry.filePath);
     if (kind === 'lots') {
-      lots = await importLotFile(dependencies, bytes, fileName);
+      const { mapCenter } = summarizeFiles([...previousFiles, ...files]);
+      lots = await importLotFile(dependencies, bytes, fileName, mapCenter);
     } else {
       const input = { kind, fileName, bytes };
       files.push((await importRegionFile(dependencies, COMMAND_LINE_ACTOR, input)).file);
@@ -38,6 +43,10 @@ export async function importRegionDirectory(
 
   const ids = files.map(({ id }) => id);
   const activatedFiles = await activateFiles(dependencies, COMMAND_LINE_ACTOR, ids);
-  const isActivated = (file: RegionFile) => activatedFiles.some(({ id }) => id === file.id);
-  return { files: files.map((file) => ({ file, isChanged: isActivated(file) })), lots };
+  const results = files.map((file) => ({
+    file,
+    isChanged: activatedFiles.some(({ id }) => id === file.id),
+    isInOtherArea: isInOtherArea(file, [...previousFiles, ...files]),
+  }));
+  return { files: results, lots };
 }

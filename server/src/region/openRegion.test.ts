@@ -1,6 +1,9 @@
 import { expect, test, vi } from 'vitest';
 
 import { createTestApp, type TestApp } from '../../test/createTestApp.ts';
+import { lockTable } from '../../test/lockTable.ts';
+import { startDatabaseRelay } from '../../test/startDatabaseRelay.ts';
+import { createLogger } from '../logger.ts';
 import { importLotFile } from '../lots/importLotFile.ts';
 import { COMMAND_LINE_ACTOR } from '../staff/audit.ts';
 import { importRegionFile } from './files/importRegionFile.ts';
@@ -115,6 +118,26 @@ test('the old schedule keeps serving when a new one fails to load', async () => 
 
   await expect(dependencies.region.refresh()).rejects.toThrow('was deleted');
   expect(await findRouteName(app)).toBe('Old');
+});
+
+test('a reload that a database outage interrupts completes after the outage', async () => {
+  const { databaseUrl, dependencies } = await createTestApp();
+  const relay = await startDatabaseRelay(databaseUrl);
+  const app = await createTestApp({
+    databaseUrl: relay.databaseUrl,
+    logger: createLogger('silent'),
+  });
+  const schedule = await createSchedule('10');
+  const { file } = await importRegionFile(dependencies, COMMAND_LINE_ACTOR, schedule);
+  const lock = await lockTable(databaseUrl, 'region_file_chunks', 'access exclusive');
+  await activateFiles(dependencies, COMMAND_LINE_ACTOR, [file.id]);
+  await lock.waitUntilBlocking();
+
+  relay.stop();
+  await lock.release();
+  await relay.start();
+
+  await expect.poll(() => findRouteName(app)).toBe('10');
 });
 
 test('a new lot reaches the geocoder', async () => {

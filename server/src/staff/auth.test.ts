@@ -100,3 +100,20 @@ test('a password change is audited', async () => {
 
   expect((await staff.get('/admin/api/audit')).body[0].summary).toBe('Changed their own password');
 });
+
+test.each([
+  ['application/json', '{'],
+  ['application/json', ''],
+  ['application/json', 'null'],
+  ['application/json', '{"email":"a@example.org","password":"a\\u0000"}'],
+  ['application/x-www-form-urlencoded', 'email=%'],
+  ['multipart/form-data', 'x'],
+  ['text/plain', 'x'],
+])('a sign-in with the %s body %s gets a 4xx error', async (contentType, text) => {
+  const { client } = await createTestApp();
+  const headers = { ...SAME_SITE, 'Content-Type': contentType };
+
+  const { status, body } = await client.post(SIGN_IN_PATH, Buffer.from(text), headers);
+
+  expect([Math.floor(status / 100), body.error.message]).toEqual([4, expect.any(String)]);
+});

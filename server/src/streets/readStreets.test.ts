@@ -101,6 +101,13 @@ describe('PBF', () => {
 
     await expect(readStreets(bytes, 'a.osm.pbf')).rejects.toThrow(String(MAX_PBF_BLOCK_BYTES));
   });
+
+  test('the header block is not inflated', async () => {
+    const header = wrapPbfBlock(Buffer.alloc(MAX_PBF_BLOCK_BYTES + 1, 0xff), 'OSMHeader');
+    const bytes = Buffer.concat([header, createPbf({ nodes: NODES, ways: [STREET] })]);
+
+    expect((await readStreets(bytes, 'a.osm.pbf')).streetCount).toBe(1);
+  });
 });
 
 describe('GeoJSON', () => {

@@ -26,7 +26,7 @@ export async function readStreets(bytes: Buffer, fileName: string): Promise<Stre
     const cause = `The file is ${formatMebibytes(bytes.length)}; the limit is ${formatMebibytes(format.maxBytes)}.`;
     throw new InputFileError(fileName, `${cause} Use a smaller extract.`);
   }
-  const map = await format.readMap(bytes, fileName);
+  const map = format.readMap(bytes, fileName);
   if (map.streets.length === 0) {
     throw new InputFileError(
       fileName,

@@ -1,36 +1,10 @@
-import { once } from 'node:events';
-import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
-import { pipeline } from 'node:stream';
-
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { createSubmission } from '../../src/feedback/testing/createSubmission.ts';
 import { createTestDatabase } from '../createTestDatabase.ts';
+import { startDatabaseRelay } from '../startDatabaseRelay.ts';
 import { NEWS_POST, signInNewStaff, subscribeToNews } from './scenario.ts';
 import { startServerProcess, type ServerProcess } from './serverProcess.ts';
-
-/** Relays to PostgreSQL. Stopping it drops and refuses connections, as a restart does. */
-async function startDatabaseRelay(databaseUrl: string) {
-  const { hostname, port } = new URL(databaseUrl);
-  const sockets = new Set<Socket>();
-  const relay = createServer((socket) => {
-    sockets.add(socket);
-    pipeline(socket, connect(Number(port || 5432), hostname), socket, () => sockets.delete(socket));
-  });
-  await once(relay.listen(0, '127.0.0.1'), 'listening');
-  const relayPort = (relay.address() as AddressInfo).port;
-
-  function stop() {
-    relay.close();
-    sockets.forEach((socket) => socket.destroy());
-  }
-  onTestFinished(stop);
-  return {
-    databaseUrl: Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${relayPort}` }).href,
-    stop,
-    start: () => once(relay.listen(relayPort, '127.0.0.1'), 'listening'),
-  };
-}
 
 async function sendFeedbackBurst(server: ServerProcess) {
   const requests = Array.from({ length: 30 }, () =>

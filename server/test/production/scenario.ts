@@ -1,12 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-
-import { expect, onTestFinished } from 'vitest';
+import { basename, dirname } from 'node:path';
 
 import { connectClient } from '../../src/db/connectClient.ts';
-import { createFeedZip, SMALL_FEED_FILES } from '../../src/gtfs/testing/createFeedZip.ts';
 import { runBuiltFile, type ServerProcess } from './serverProcess.ts';
 
 export const NEWS_POST = {
@@ -17,21 +12,12 @@ export const NEWS_POST = {
   status: 'published',
 };
 
-export async function writeRegionDirectory() {
-  const directory = await mkdtemp(join(tmpdir(), 'lotline-region-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  const calendar = SMALL_FEED_FILES['calendar.txt'].replace('20261231', '20991231');
-  const feedZip = await createFeedZip({ ...SMALL_FEED_FILES, 'calendar.txt': calendar });
-  await writeFile(join(directory, 'gtfs.zip'), feedZip);
-  await writeFile(
-    join(directory, 'lots.csv'),
-    'name,intersection,lat,lng\nNorth,A St & B St,39,-78\n',
-  );
-  return directory;
-}
-
+/** `directory` is passed relative to its parent, as if npm had been run there. */
 export function runRegionImport(databaseUrl: string, directory: string) {
-  return runBuiltFile('region/importRegionCommand.js', [directory], { DATABASE_URL: databaseUrl });
+  return runBuiltFile('region/importRegionCommand.js', [basename(directory)], {
+    DATABASE_URL: databaseUrl,
+    INIT_CWD: dirname(directory),
+  });
 }
 
 /** Creates an account with the staff:create command, signs in, and returns the request headers. */
@@ -64,17 +50,4 @@ export async function countRows(databaseUrl: string, table: string) {
   const { rowCount } = await client.query(`select from ${table}`);
   await client.end();
   return rowCount;
-}
-
-/** Blocks access to `table`, which holds a process at a known point of its work. */
-export async function lockTable(databaseUrl: string, table: string, mode = 'exclusive') {
-  const client = await connectClient(databaseUrl);
-  await client.query(`begin; lock table ${table} in ${mode} mode`);
-  const countWaiters = async () =>
-    (await client.query('select from pg_locks where pg_backend_pid() = any(pg_blocking_pids(pid))'))
-      .rowCount;
-  return {
-    waitUntilBlocking: () => expect.poll(countWaiters).toBeGreaterThan(0),
-    release: () => client.end(),
-  };
 }

@@ -1,8 +1,9 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
-import getPort from 'get-port';
 import { expect, onTestFinished } from 'vitest';
+
+const PUBLIC_URL = 'http://localhost';
 
 /** Runs a file of the production build. It is killed when the test finishes. */
 export function runBuiltFile(path: string, args: string[], environment: Record<string, string>) {
@@ -17,24 +18,28 @@ export function runBuiltFile(path: string, args: string[], environment: Record<s
     return exit;
   }
   onTestFinished(async () => void (await kill('SIGKILL')));
-  return { exit, kill };
+  return { exit, kill, getOutput: () => output };
 }
 
 export async function startServerProcess(databaseUrl: string) {
-  const port = await getPort();
-  const url = `http://localhost:${port}`;
-  const { exit, kill } = runBuiltFile('main.js', [], {
+  const { exit, kill, getOutput } = runBuiltFile('main.js', [], {
     DATABASE_URL: databaseUrl,
-    PUBLIC_URL: url,
+    PUBLIC_URL,
     AUTH_SECRET: 'a-test-secret-of-at-least-32-characters',
     HOST: '127.0.0.1',
-    PORT: String(port),
+    PORT: '0',
   });
+  const findLoggedPort = () => /"port":(\d+)/.exec(getOutput())?.[1];
+  const failOnExit = exit.then(({ output }) => {
+    throw new Error(`The server exited during start-up:\n${output}`);
+  });
+  await Promise.race([failOnExit, expect.poll(findLoggedPort).toBeDefined()]);
+  const url = `http://127.0.0.1:${findLoggedPort()}`;
 
   function send(method: string, path: string, body?: unknown, headers = {}) {
     return fetch(`${url}${path}`, {
       method,
-      headers: { 'Content-Type': 'application/json', Origin: url, ...headers },
+      headers: { 'Content-Type': 'application/json', Origin: PUBLIC_URL, ...headers },
       body: JSON.stringify(body),
     });
   }
@@ -43,10 +48,7 @@ export async function startServerProcess(databaseUrl: string) {
   const getJson = async (path: string, headers = {}) =>
     JSON.parse(await (await send('GET', path, undefined, headers)).text());
 
-  const failOnExit = exit.then(({ output }) => {
-    throw new Error(`The server exited during start-up:\n${output}`);
-  });
-  await Promise.race([failOnExit, expect.poll(() => getStatus('/health')).toBe(200)]);
+  await expect.poll(() => getStatus('/health')).toBe(200);
   return { send, getStatus, getJson, kill };
 }
 

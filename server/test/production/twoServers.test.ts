@@ -1,13 +1,8 @@
 import { expect, test } from 'vitest';
 
+import { createSchedule, writeRegionDirectory } from '../../src/region/testing/regionFiles.ts';
 import { createTestDatabase } from '../createTestDatabase.ts';
-import {
-  NEWS_POST,
-  runRegionImport,
-  signInNewStaff,
-  subscribeToNews,
-  writeRegionDirectory,
-} from './scenario.ts';
+import { NEWS_POST, runRegionImport, signInNewStaff, subscribeToNews } from './scenario.ts';
 import { startServerProcess } from './serverProcess.ts';
 
 async function startTwoServers() {
@@ -22,8 +17,9 @@ async function startTwoServers() {
 test('both servers plan on an imported schedule without a restart', async () => {
   const { databaseUrl, first, second } = await startTwoServers();
   const query = `from=39,-78&to=39.005,-78&mode=depart&time=${new Date().toISOString()}`;
+  const { bytes } = await createSchedule('10', '20260101', '20991231');
 
-  await runRegionImport(databaseUrl, await writeRegionDirectory()).exit;
+  await runRegionImport(databaseUrl, await writeRegionDirectory({ 'gtfs.zip': bytes })).exit;
 
   for (const server of [first, second]) {
     await expect

@@ -1,5 +1,8 @@
 import { expect, test } from 'vitest';
 
+import { createTestApp } from '../../../test/createTestApp.ts';
+import { loadRegionFile } from '../../region/testing/loadRegion.ts';
+import { createAddresses } from '../../region/testing/regionFiles.ts';
 import { listStoredLots } from '../queries.ts';
 import { createLotAdmin } from '../testing/createLotAdmin.ts';
 import {
@@ -88,4 +91,14 @@ test.each([
   const { staff } = await createLotAdmin();
 
   expect((await staff.post(PREVIEW_PATH, form)).status).toBe(400);
+});
+
+test('the region files reveal missing minus signs in the first lot file', async () => {
+  const { dependencies, signIn } = await createTestApp();
+  await loadRegionFile(dependencies, createAddresses('Maple Ave'));
+  const form = createForm({}, createCsv(REQUIRED_HEADER, 'Oak Park,Oak St,39.2,78.1'));
+
+  const { body } = await (await signIn()).post(PREVIEW_PATH, form);
+
+  expect(body.warnings).toEqual([expect.stringContaining('missing minus signs')]);
 });

@@ -6,13 +6,15 @@ import { applyLotImport } from './applyLotImport.ts';
 import { planInWorker } from './planInWorker.ts';
 import type { LotFile } from './planLotImport.ts';
 
-async function readLotFile({ file, mapping }: PreviewForm): Promise<LotFile> {
-  return { bytes: new Uint8Array(await file.arrayBuffer()), fileName: file.name, mapping };
-}
-
 /** The browser sends the file with each request, so the server keeps nothing between steps. */
 export function createLotImportAdminRoutes(dependencies: AppDependencies) {
   const router = createAdminRouter();
+
+  async function readLotFile({ file, mapping }: PreviewForm): Promise<LotFile> {
+    const { mapCenter } = dependencies.region.getSummary();
+    const bytes = new Uint8Array(await file.arrayBuffer());
+    return { bytes, fileName: file.name, mapping, mapCenter };
+  }
 
   router.openapi(previewLotImportRoute, async (context) => {
     const file = await readLotFile(context.req.valid('form'));

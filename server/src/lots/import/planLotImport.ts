@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 
+import type { Coordinate } from '../../lib/coordinate.ts';
 import { createColumnNamePredicate, matchColumns } from '../../tabular/columnNames.ts';
 import { findMedianCoordinate, isInRegion } from '../../tabular/coordinates.ts';
 import { readTable } from '../../tabular/readTable.ts';
@@ -19,11 +20,13 @@ export interface LotFile {
   bytes: Uint8Array;
   fileName: string;
   mapping?: LotMapping;
+  /** Of the region files. It reveals misplaced coordinates while no lot is stored. */
+  mapCenter?: Coordinate | null;
 }
 
 /** Works out what importing a file would do to `storedLots`. Throws InputFileError. */
 export async function planLotImport(
-  { bytes, fileName, mapping }: LotFile,
+  { bytes, fileName, mapping, mapCenter }: LotFile,
   storedLots: StoredLot[],
 ): Promise<LotImportPlan> {
   const table = await readTable(Buffer.from(bytes), fileName, {
@@ -37,7 +40,7 @@ export async function planLotImport(
   const missingFields = REQUIRED_FIELDS.filter((field) => columnIndexes[field] === null);
   const yesNoReader = createYesNoReader(columnIndexes, mapping?.yesNoMeanings ?? []);
   const yesNoValues = yesNoReader.listValues(rows);
-  const regionCenter = findMedianCoordinate(storedLots);
+  const regionCenter = findMedianCoordinate(storedLots) ?? mapCenter ?? undefined;
   const parseRow = createLotRowParser(table, columnIndexes, yesNoReader, regionCenter);
 
   const parsedRows = missingFields.length > 0 ? [] : rows.map(parseRow);
@@ -50,7 +53,8 @@ export async function planLotImport(
 
   const warnings = listYesNoWarnings(yesNoValues);
   if (regionCenter && fileLots.some(({ values }) => !isInRegion(values, regionCenter))) {
-    warnings.push('This file is far from your other lots. Check for missing minus signs.');
+    const subject = storedLots.length > 0 ? 'other lots' : 'schedules and maps';
+    warnings.push(`This file is far from your ${subject}. Check for missing minus signs.`);
   }
 
   return {

@@ -1,23 +1,11 @@
-import { InputFileError } from '../../lib/InputFileError.ts';
+import { toFileOutcome } from '../../region/workers/fileOutcome.ts';
 import type { StoredLot } from '../lotValues.ts';
 import { type LotFile, planLotImport } from './planLotImport.ts';
-import type { LotImportPlan } from './schemas.ts';
 
-export interface PlanTask {
-  file: LotFile;
+export interface PlanTask extends LotFile {
   storedLots: StoredLot[];
 }
 
-/** An error loses its class between threads, so a fault in the file travels as a value. */
-export type PlanOutcome = { plan: LotImportPlan } | { cause: string };
-
-export default async function runPlanTask({ file, storedLots }: PlanTask): Promise<PlanOutcome> {
-  try {
-    return { plan: await planLotImport(file, storedLots) };
-  } catch (error) {
-    if (error instanceof InputFileError) {
-      return { cause: error.message.slice(`${file.fileName}: `.length) };
-    }
-    throw error;
-  }
+export default function runPlanTask({ storedLots, ...file }: PlanTask) {
+  return toFileOutcome(planLotImport(file, storedLots));
 }

@@ -1,14 +1,16 @@
 import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
-import { Piscina } from 'piscina';
 
-import { InputFileError } from '../../lib/InputFileError.ts';
-import { getThreadOptions, MAX_HEAP_MEGABYTES } from '../workers/getThreadOptions.ts';
-import type { ParsedFile, ParserResult } from '../workers/parserWorker.ts';
+import { createFileThread } from '../workers/createFileThread.ts';
+import { MAX_HEAP_MEGABYTES } from '../workers/getThreadOptions.ts';
+import type { ParsedFile } from '../workers/parserWorker.ts';
 import { REGION_FILE_KINDS, type RegionFileInput, type RegionFileKind } from './regionFile.ts';
 
 /** Long enough for staff to read the report of an upload and activate it. */
 const RETENTION_MS = 30 * 60_000;
+
+const WORKER_URL = new URL('../workers/parserWorker', import.meta.url);
+const THREAD_LIMITS = { maxHeapMegabytes: MAX_HEAP_MEGABYTES, timeoutSeconds: 600 };
 
 interface FileKey {
   kind: RegionFileKind;
@@ -19,25 +21,13 @@ interface FileKey {
 /** Each file gets a new thread, whose exit returns the memory that parsing needed. */
 async function parseInThread(input: RegionFileInput, signal: AbortSignal): Promise<ParsedFile> {
   signal.throwIfAborted();
-  const pool = new Piscina<RegionFileInput, ParserResult>(
-    getThreadOptions(new URL('../workers/parserWorker', import.meta.url), 1),
-  );
-  // A failure also rejects `run`. An `error` event without a listener would end the process.
-  pool.on('error', () => {});
+  const thread = createFileThread<RegionFileInput, ParsedFile>(WORKER_URL, THREAD_LIMITS);
+  signal.addEventListener('abort', thread.close);
   try {
-    const result = await pool.run(input, { signal });
-    if ('faultMessage' in result) {
-      throw Object.assign(new InputFileError(input.fileName, ''), { message: result.faultMessage });
-    }
-    return result;
-  } catch (error) {
-    if ((error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY') {
-      const cause = `reading the file needs more than the limit of ${MAX_HEAP_MEGABYTES} MB of memory.`;
-      throw new InputFileError(input.fileName, cause);
-    }
-    throw error;
+    return await thread.run(input);
   } finally {
-    await pool.destroy();
+    signal.removeEventListener('abort', thread.close);
+    await thread.close();
   }
 }
 
@@ -56,7 +46,8 @@ export function createFileParser() {
 
   function parse(file: FileKey, readBytes: () => Promise<Uint8Array>): Promise<ParsedFile> {
     const { kind, fileName, sha256 } = file;
-    const key = `${kind} ${sha256}`;
+    // The file name's extension selects the format.
+    const key = `${kind} ${sha256} ${fileName}`;
     const runTask = async () => {
       const result =
         results.get(key) ??

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 
 import type { AppDependencies } from '../../dependencies.ts';
+import { InputFileError } from '../../lib/InputFileError.ts';
 import type { Actor } from '../../staff/audit.ts';
 import type { RegionFile } from '../tables.ts';
 import { auditFileChange } from './auditFileChange.ts';
@@ -28,6 +29,9 @@ export async function importRegionFile(
   actor: Actor,
   { kind, fileName, bytes }: RegionFileInput,
 ): Promise<{ file: RegionFile; isNew: boolean }> {
+  if (bytes.length === 0) {
+    throw new InputFileError(fileName, 'the file is empty.');
+  }
   const sha256 = await computeSha256(bytes);
   const storedFile = await findFileByContent(database, kind, sha256);
   if (storedFile) {

@@ -44,7 +44,9 @@ export async function startThreadedPool<Queries extends IndexQueries>(
 ): Promise<IndexPool<Queries>> {
   const { threadCount, getLotSnapshot, signal } = options;
   const threads = new Piscina<IndexTask>({
-    ...getThreadOptions(options.workerUrl, threadCount),
+    ...getThreadOptions(options.workerUrl),
+    minThreads: threadCount,
+    maxThreads: threadCount,
     workerData: options.sources,
   });
   threads.on('error', options.onThreadError);

@@ -1,6 +1,6 @@
-import { InputFileError } from '../../lib/InputFileError.ts';
 import { parseRegionFile } from '../files/parseRegionFile.ts';
 import type { RegionFileInput, RegionFileReport } from '../files/regionFile.ts';
+import { toFileOutcome } from './fileOutcome.ts';
 import { type SharedValue, shareValue } from './sharedValue.ts';
 
 export interface ParsedFile {
@@ -9,19 +9,12 @@ export interface ParsedFile {
   report: RegionFileReport;
 }
 
-/** A fault in the file is a value, because an error loses its class between threads. */
-export type ParserResult = ParsedFile | { faultMessage: string };
+async function parseAndShare({ kind, fileName, bytes }: RegionFileInput): Promise<ParsedFile> {
+  const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+  const { data, report } = await parseRegionFile(kind, buffer, fileName);
+  return { data: shareValue(data), report };
+}
 
-export default async function runParser(input: RegionFileInput): Promise<ParserResult> {
-  const { buffer, byteOffset, length } = input.bytes;
-  try {
-    const bytes = Buffer.from(buffer, byteOffset, length);
-    const { data, report } = await parseRegionFile(input.kind, bytes, input.fileName);
-    return { data: shareValue(data), report };
-  } catch (error) {
-    if (error instanceof InputFileError) {
-      return { faultMessage: error.message };
-    }
-    throw error;
-  }
+export default function runParser(input: RegionFileInput) {
+  return toFileOutcome(parseAndShare(input));
 }

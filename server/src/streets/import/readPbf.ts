@@ -15,11 +15,11 @@ interface NodeTable {
 }
 
 /** Returns the multipolygons of water and parks, and the ways that the map needs. */
-async function readWaysAndRelations(bytes: Buffer, fileName: string) {
+function readWaysAndRelations(bytes: Buffer, fileName: string) {
   const ways: OsmWay[] = [];
   const relations: OsmRelation[] = [];
   let pointCount = 0;
-  for await (const elements of readPbfElements(bytes, fileName)) {
+  for (const elements of readPbfElements(bytes, fileName)) {
     for (const element of elements) {
       if (element.type === 'way' && (!element.tags?.building || element.tags.highway)) {
         ways.push(element);
@@ -47,10 +47,10 @@ async function readWaysAndRelations(bytes: Buffer, fileName: string) {
   };
 }
 
-async function readNodes(bytes: Buffer, fileName: string, ways: OsmWay[]): Promise<NodeTable> {
+function readNodes(bytes: Buffer, fileName: string, ways: OsmWay[]): NodeTable {
   const sortedIds = Float64Array.from(ways.flatMap((way) => way.refs)).sort();
   const positions = new Float64Array(2 * sortedIds.length).fill(NaN);
-  for await (const elements of readPbfElements(bytes, fileName)) {
+  for (const elements of readPbfElements(bytes, fileName)) {
     for (const node of elements) {
       if (node.type === 'node' && Math.abs(node.lat) <= 90 && Math.abs(node.lon) <= 180) {
         const nodeIndex = findLowerBound(sortedIds, node.id);
@@ -105,9 +105,9 @@ function addRelation(
 }
 
 /** Reads the file twice, because nodes precede the ways that tell which of them are needed. */
-export async function readPbf(bytes: Buffer, fileName: string): Promise<OsmMap> {
-  const { ways, relations } = await readWaysAndRelations(bytes, fileName);
-  const nodes = await readNodes(bytes, fileName, ways);
+export function readPbf(bytes: Buffer, fileName: string): OsmMap {
+  const { ways, relations } = readWaysAndRelations(bytes, fileName);
+  const nodes = readNodes(bytes, fileName, ways);
   const map: OsmMap = {
     nodes: nodes.positions,
     streets: [],

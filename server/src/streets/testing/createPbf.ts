@@ -77,10 +77,10 @@ export function encodePbfBlock({ nodes, ways, relations = [] }: PbfContents): Ui
   ]);
 }
 
-/** Returns a file with one data block. */
-export function wrapPbfBlock(block: Uint8Array): Buffer {
+/** Returns a file with one block. */
+export function wrapPbfBlock(block: Uint8Array, type = 'OSMData'): Buffer {
   const blob = encodeMessage({ 3: [...deflateSync(block)] });
-  const header = encodeMessage({ 1: 'OSMData', 3: blob.length });
+  const header = encodeMessage({ 1: type, 3: blob.length });
   return Buffer.from([0, 0, 0, header.length, ...header, ...blob]);
 }
 
