@@ -1,5 +1,5 @@
+import { formatCount } from '../lib/formatNumbers.ts';
 import type { CoordinateFault } from '../tabular/coordinates.ts';
-import { formatCount } from '../tabular/limits.ts';
 
 const FAULT_DESCRIPTIONS = {
   noAddress: 'no house number or street',

@@ -1,9 +1,9 @@
+import { MEGABYTE } from '../lib/formatNumbers.ts';
 import { InputFileError } from '../lib/InputFileError.ts';
 import { MAX_FILE_BYTES } from '../region/files/regionFile.ts';
 import { collapseWhitespace } from '../tabular/cells.ts';
 import { createColumnNamePredicate } from '../tabular/columnNames.ts';
 import { createCoordinateReader } from '../tabular/coordinates.ts';
-import { MEGABYTE } from '../tabular/limits.ts';
 import { readTable } from '../tabular/readTable.ts';
 import { getCell, hasExtraCells, type TableLimits } from '../tabular/table.ts';
 import { ADDRESS_COLUMN_ALIASES, matchAddressColumns, parseAddressRow } from './addressColumns.ts';
@@ -11,7 +11,7 @@ import type { AddressData } from './addressData.ts';
 import { AddressDataBuilder } from './AddressDataBuilder.ts';
 import { SkippedRows } from './SkippedRows.ts';
 
-export const ADDRESS_FILE_LIMITS: TableLimits = {
+const ADDRESS_FILE_LIMITS: TableLimits = {
   maxBytes: MAX_FILE_BYTES,
   maxUnzippedBytes: 200 * MEGABYTE,
   maxRowCount: 3_000_000,

@@ -52,17 +52,34 @@ interface ListQuery<Field extends string> {
   range: [number, number];
 }
 
-/** `columns` is a table, or an object with a column per sort field. Its `id` breaks ties. */
-export function getPageClauses<Field extends string>(
+interface PageableSelect<Row> {
+  orderBy(...columns: SQL[]): {
+    limit(rowCount: number): { offset(rowCount: number): PromiseLike<Row[]> };
+  };
+}
+
+interface ListSource<Field extends string, Row> {
+  /** Selects every match. */
+  matches: PageableSelect<Row>;
+  matchCount: PromiseLike<number>;
+  /** A table, or an object with a column per sort field. Its `id` breaks ties. */
+  sortColumns: Record<Field | 'id', SQLWrapper>;
+}
+
+/** Returns the rows that `query` asks for, and the response headers that give the total count. */
+export async function selectPage<Field extends string, Row>(
   { sort: [field, order], range: [first, last] }: ListQuery<Field>,
-  columns: Record<NoInfer<Field> | 'id', SQLWrapper>,
+  { matches, matchCount, sortColumns }: ListSource<NoInfer<Field>, Row>,
 ) {
   const direction = order === 'ASC' ? asc : desc;
-  return {
-    orderBy: [direction(columns[field]), direction(columns.id)],
-    limit: last - first + 1,
-    offset: first,
-  };
+  const [rows, totalCount] = await Promise.all([
+    matches
+      .orderBy(direction(sortColumns[field]), direction(sortColumns.id))
+      .limit(last - first + 1)
+      .offset(first),
+    matchCount,
+  ]);
+  return { rows, headers: { 'X-Total-Count': String(totalCount) } };
 }
 
 /** Matches rows in which one of `columns` contains `text` literally, in any letter case. */
@@ -72,8 +89,4 @@ export function matchSearchText(text: string | undefined, columns: Column[]): SQ
   }
   const pattern = `%${text.replaceAll(/[\\%_]/g, '\\$&')}%`;
   return or(...columns.map((column) => ilike(column, pattern)));
-}
-
-export function getTotalCountHeader(totalCount: number) {
-  return { 'X-Total-Count': String(totalCount) };
 }

@@ -35,7 +35,7 @@ const adminForecastSchema = z
   })
   .openapi('AdminForecast');
 
-export const forecastStatusSchema = z
+const forecastStatusSchema = z
   .object({
     today: calendarDateSchema,
     tomorrow: calendarDateSchema,

@@ -1,4 +1,4 @@
-import { getPageClauses, getTotalCountHeader } from '../admin/list.ts';
+import { selectPage } from '../admin/list.ts';
 import { createAdminRouter } from '../admin/router.ts';
 import { assertCurrentVersion } from '../admin/versions.ts';
 import type { Queryable } from '../db/database.ts';
@@ -55,15 +55,12 @@ export function createForecastAdminRoutes(dependencies: AppDependencies) {
 
   router.openapi(listForecastsRoute, async (context) => {
     const columns = { id: airForecasts.forecastDate, forecastDate: airForecasts.forecastDate };
-    const { orderBy, limit, offset } = getPageClauses(context.req.valid('query'), columns);
-    const [forecasts, totalCount] = await Promise.all([
-      selectForecasts(database)
-        .orderBy(...orderBy)
-        .limit(limit)
-        .offset(offset),
-      database.$count(airForecasts),
-    ]);
-    return context.json(forecasts.map(toAdminForecast), 200, getTotalCountHeader(totalCount));
+    const { rows: forecasts, headers } = await selectPage(context.req.valid('query'), {
+      matches: selectForecasts(database),
+      matchCount: database.$count(airForecasts),
+      sortColumns: columns,
+    });
+    return context.json(forecasts.map(toAdminForecast), 200, headers);
   });
 
   router.openapi(getForecastRoute, async (context) => {

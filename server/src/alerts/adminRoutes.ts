@@ -1,6 +1,6 @@
 import { and, eq, getTableColumns } from 'drizzle-orm';
 
-import { getPageClauses, getTotalCountHeader } from '../admin/list.ts';
+import { selectPage } from '../admin/list.ts';
 import { createAdminRouter } from '../admin/router.ts';
 import type { AppDependencies } from '../dependencies.ts';
 import {
@@ -28,22 +28,19 @@ export function createAlertAdminRoutes(dependencies: AppDependencies) {
 
   router.openapi(listAlertHistoryRoute, async (context) => {
     const query = context.req.valid('query');
-    const { orderBy, limit, offset } = getPageClauses(query, alerts);
     const where = query.filter.type && eq(alerts.type, query.filter.type);
     const acknowledgedCount = database.$count(
       alertMessages,
       and(eq(alertMessages.alertId, alerts.id), eq(alertMessages.isAcknowledged, true)),
     );
-    const [rows, totalCount] = await Promise.all([
-      database
+    const { rows, headers } = await selectPage(query, {
+      matches: database
         .select({ ...getTableColumns(alerts), acknowledgedCount })
         .from(alerts)
-        .where(where)
-        .orderBy(...orderBy)
-        .limit(limit)
-        .offset(offset),
-      database.$count(alerts, where),
-    ]);
+        .where(where),
+      matchCount: database.$count(alerts, where),
+      sortColumns: alerts,
+    });
     const history = rows.map((row) => {
       const { id, type, contentId, title, body, staffName, sendAt, sentAt, recipientCount } = row;
       return {
@@ -60,7 +57,7 @@ export function createAlertAdminRoutes(dependencies: AppDependencies) {
         deliveredCount: row.prunedDeliveryCount + row.acknowledgedCount,
       };
     });
-    return context.json(history, 200, getTotalCountHeader(totalCount));
+    return context.json(history, 200, headers);
   });
 
   router.openapi(previewAlertRoute, async (context) =>

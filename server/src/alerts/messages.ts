@@ -1,6 +1,7 @@
 import { and, asc, eq, inArray, not, or, sql } from 'drizzle-orm';
 
 import type { Queryable } from '../db/database.ts';
+import { getOrInsert } from '../lib/collections.ts';
 import { isSubscribed } from './devices.ts';
 import { isActive, toPushMessage } from './outbox.ts';
 import { ALERT_TYPES, type PushMessage } from './PushSender.ts';
@@ -34,9 +35,9 @@ export async function listPendingMessages(
 
   const messagesByDeviceId = new Map<string, PushMessage[]>();
   for (const row of rows) {
-    const messages = messagesByDeviceId.get(row.deviceId) ?? [];
+    const messages = getOrInsert(messagesByDeviceId, row.deviceId, (): PushMessage[] => []);
     if (messages.length < MAX_MESSAGE_COUNT) {
-      messagesByDeviceId.set(row.deviceId, [...messages, toPushMessage(row)]);
+      messages.push(toPushMessage(row));
     }
   }
   return messagesByDeviceId;

@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 
 import { eq } from 'drizzle-orm';
 
-import { getPageClauses, getTotalCountHeader } from '../admin/list.ts';
+import { selectPage } from '../admin/list.ts';
 import { createAdminRouter } from '../admin/router.ts';
 import type { Queryable } from '../db/database.ts';
 import type { AppDependencies } from '../dependencies.ts';
@@ -47,19 +47,13 @@ export function createFeedbackAdminRoutes(dependencies: AppDependencies) {
 
   router.openapi(listFeedbackRoute, async (context) => {
     const query = context.req.valid('query');
-    const { orderBy, limit, offset } = getPageClauses(query, feedbackItems);
     const where = matchFeedback(query.filter);
-    const [items, totalCount] = await Promise.all([
-      database
-        .select()
-        .from(feedbackItems)
-        .where(where)
-        .orderBy(...orderBy)
-        .limit(limit)
-        .offset(offset),
-      database.$count(feedbackItems, where),
-    ]);
-    return context.json(items, 200, getTotalCountHeader(totalCount));
+    const { rows: items, headers } = await selectPage(query, {
+      matches: database.select().from(feedbackItems).where(where),
+      matchCount: database.$count(feedbackItems, where),
+      sortColumns: feedbackItems,
+    });
+    return context.json(items, 200, headers);
   });
 
   router.openapi(exportFeedbackRoute, (context) => {

@@ -3,6 +3,7 @@ import type { Readable } from 'node:stream';
 
 import yauzl, { type Entry, type ZipFile } from 'yauzl';
 
+import { formatCount, formatMegabytes } from '../lib/formatNumbers.ts';
 import { InputFileError } from '../lib/InputFileError.ts';
 import { MAX_ZIP_ENTRY_COUNT, TABLE_LIMITS } from './limits.ts';
 import { parseTable, type RowHandler, type Table } from './parseTable.ts';
@@ -90,8 +91,8 @@ export class FeedArchive {
     // yauzl fails a stream that outgrows the declared size, so the declared size can be trusted.
     const { maxUnzippedBytes } = table.limits ?? TABLE_LIMITS;
     if (entry.uncompressedSize > maxUnzippedBytes) {
-      const limit = (maxUnzippedBytes / 1e6).toLocaleString('en-US');
-      throw this.createError(table.name, `the file unzips to more than the limit of ${limit} MB.`);
+      const limit = formatMegabytes(maxUnzippedBytes);
+      throw this.createError(table.name, `the file unzips to more than the limit of ${limit}.`);
     }
     const tablePath = this.getTablePath(table.name);
     let stream: Readable | undefined;
@@ -123,7 +124,7 @@ export class FeedArchive {
 
   listWarnings(): string[] {
     return [...this.warningsByCause].map(([cause, { firstExample, count }]) => {
-      const others = count > 1 ? `, and ${(count - 1).toLocaleString('en-US')} more` : '';
+      const others = count > 1 ? `, and ${formatCount(count - 1)} more` : '';
       return `${cause} (${firstExample}${others}).`;
     });
   }

@@ -2,6 +2,7 @@ import { Readable } from 'node:stream';
 
 import Papa from 'papaparse';
 
+import { formatCount } from '../lib/formatNumbers.ts';
 import { InputFileError } from '../lib/InputFileError.ts';
 import { MAX_LINE_LENGTH, TABLE_LIMITS, type TableLimits } from './limits.ts';
 import { cleanField, type Column, Row } from './Row.ts';
@@ -63,7 +64,7 @@ export function parseTable<ColumnName extends string>(
     // Searching the fields for line breaks is slow, so only a surplus of lines starts it.
     const mayHaveMultilineField = receivedLineCount > parsedLineCount + data.length;
     if (parsedLineCount + data.length > maxLineCount) {
-      const limit = maxLineCount.toLocaleString('en-US');
+      const limit = formatCount(maxLineCount);
       throw new InputFileError(fileName, `the file has more than the limit of ${limit} lines.`);
     }
     for (let index = 0; index < data.length; index++) {
@@ -84,7 +85,7 @@ export function parseTable<ColumnName extends string>(
       }
     }
     if (receivedLength - meta.cursor > MAX_LINE_LENGTH) {
-      const limit = MAX_LINE_LENGTH.toLocaleString('en-US');
+      const limit = formatCount(MAX_LINE_LENGTH);
       const cause = `the line is longer than ${limit} characters, or a quotation mark is not closed.`;
       throw new InputFileError(fileName, cause, parsedLineCount + 1);
     }

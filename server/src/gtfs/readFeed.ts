@@ -1,3 +1,4 @@
+import { getOrInsert } from '../lib/collections.ts';
 import { InputFileError } from '../lib/InputFileError.ts';
 import type { Feed, Trip } from './feed.ts';
 import { FeedArchive } from './FeedArchive.ts';
@@ -18,9 +19,9 @@ function formatHeadsigns({ trips, routes, stops, stopTimes }: Feed): void {
   const headsignsByKey = new Map<string, string>();
   for (const trip of trips) {
     const key = `${trip.routeIndex} ${trip.headsign}`;
-    const headsign =
-      headsignsByKey.get(key) ?? formatHeadsign(trip.headsign, routes[trip.routeIndex].name);
-    headsignsByKey.set(key, headsign);
+    const headsign = getOrInsert(headsignsByKey, key, () =>
+      formatHeadsign(trip.headsign, routes[trip.routeIndex].name),
+    );
     const lastStopIndex = stopTimes.stopIndexes[trip.firstStopTimeIndex + trip.stopTimeCount - 1];
     trip.headsign = headsign || stops[lastStopIndex].name;
   }

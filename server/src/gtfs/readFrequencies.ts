@@ -1,3 +1,4 @@
+import { formatCount } from '../lib/formatNumbers.ts';
 import type { Trip } from './feed.ts';
 import type { FeedArchive } from './FeedArchive.ts';
 import { MAX_EXPANDED_STOP_TIME_COUNT } from './limits.ts';
@@ -31,7 +32,7 @@ export async function readFrequencies(archive: FeedArchive, trips: Registry<Trip
     const trip = trips.items[tripIndex];
     expandedStopTimeCount += Math.ceil((endTime - startTime) / headwaySeconds) * trip.stopTimeCount;
     if (expandedStopTimeCount > MAX_EXPANDED_STOP_TIME_COUNT) {
-      const limit = MAX_EXPANDED_STOP_TIME_COUNT.toLocaleString('en-US');
+      const limit = formatCount(MAX_EXPANDED_STOP_TIME_COUNT);
       throw row.createError(`the frequencies add up to more than ${limit} stop times.`);
     }
     const hasExactTimes = row.getText(columns.exact_times) === '1';

@@ -1,8 +1,9 @@
 import { sql } from 'drizzle-orm';
 
-import { getPageClauses, getTotalCountHeader } from '../admin/list.ts';
+import { selectPage } from '../admin/list.ts';
 import { createAdminRouter } from '../admin/router.ts';
 import type { AppDependencies } from '../dependencies.ts';
+import { getProgramDate } from '../program/getProgramDate.ts';
 import {
   createLotRoute,
   deleteLotRoute,
@@ -15,7 +16,6 @@ import {
 import { getAdminLot, matchLotFilter, toAdminLot } from './adminQueries.ts';
 import { createClosureAdminRoutes } from './closures/adminRoutes.ts';
 import { exportLots } from './exportLots.ts';
-import { getProgramDate } from './getProgramDate.ts';
 import { createLotImportAdminRoutes } from './import/adminRoutes.ts';
 import { createLot, deleteLot, updateLot } from './lotEdits.ts';
 import { listStoredLots, selectLotsWithClosure } from './queries.ts';
@@ -36,16 +36,13 @@ export function createLotAdminRoutes(dependencies: AppDependencies) {
     const query = context.req.valid('query');
     const today = getProgramDate(dependencies);
     const condition = matchLotFilter(database, query.filter, today);
-    const { orderBy, limit, offset } = getPageClauses(query, SORT_COLUMNS);
-    const [rows, totalCount] = await Promise.all([
-      selectLotsWithClosure(database, today, condition)
-        .orderBy(...orderBy)
-        .limit(limit)
-        .offset(offset),
-      database.$count(lots, condition),
-    ]);
+    const { rows, headers } = await selectPage(query, {
+      matches: selectLotsWithClosure(database, today, condition),
+      matchCount: database.$count(lots, condition),
+      sortColumns: SORT_COLUMNS,
+    });
     const page = rows.map((row) => toAdminLot(row, today));
-    return context.json(page, 200, getTotalCountHeader(totalCount));
+    return context.json(page, 200, headers);
   });
 
   router.openapi(listLotMarkersRoute, async (context) => {

@@ -3,12 +3,12 @@ import { eq } from 'drizzle-orm';
 import { assertCurrentVersion } from '../admin/versions.ts';
 import type { AppDependencies } from '../dependencies.ts';
 import { ApiError } from '../http/errors.ts';
+import { getProgramDate } from '../program/getProgramDate.ts';
 import type { Actor } from '../staff/audit.ts';
 import type { LotEdit } from './adminContract.ts';
 import { getAdminLot } from './adminQueries.ts';
 import { changeLots } from './changeLots.ts';
 import { createLotId } from './createLotId.ts';
-import { getProgramDate } from './getProgramDate.ts';
 import type { LotValues } from './lotValues.ts';
 import { lots } from './tables.ts';
 

@@ -28,8 +28,6 @@ export async function listRegionLots(database: Queryable) {
   return storedLots.map((lot) => ({ ...lot, closures: closuresByLotId.get(lot.id) ?? [] }));
 }
 
-export type RegionLot = Awaited<ReturnType<typeof listRegionLots>>[number];
-
 /** Selects lots, each with its current closure, or else its next one, or else null. */
 export function selectLotsWithClosure(database: Queryable, today: CalendarDate, condition?: SQL) {
   const closure = database

@@ -4,8 +4,8 @@ import type { AppDependencies } from '../dependencies.ts';
 import { createNotFoundError } from '../http/errors.ts';
 import { createResponseCache } from '../http/responseCache.ts';
 import { createRouter } from '../http/router.ts';
+import { getProgramDate } from '../program/getProgramDate.ts';
 import { getLotRoute, listLotsRoute, type Lot } from './contract.ts';
-import { getProgramDate } from './getProgramDate.ts';
 import { type LotWithClosure, selectLotsWithClosure } from './queries.ts';
 import { lots } from './tables.ts';
 

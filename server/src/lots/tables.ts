@@ -53,6 +53,3 @@ export const lotClosures = pgTable(
     check('lot_closures_dates_check', sql`${table.startDate} <= ${table.endDate}`),
   ],
 );
-
-export type LotRow = typeof lots.$inferSelect;
-export type LotClosureRow = typeof lotClosures.$inferSelect;

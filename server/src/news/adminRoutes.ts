@@ -1,6 +1,6 @@
 import { and } from 'drizzle-orm';
 
-import { getPageClauses, getTotalCountHeader, matchSearchText } from '../admin/list.ts';
+import { matchSearchText, selectPage } from '../admin/list.ts';
 import { createDuplicateError } from '../admin/newRecords.ts';
 import { createAdminRouter } from '../admin/router.ts';
 import { assertCurrentVersion } from '../admin/versions.ts';
@@ -41,22 +41,16 @@ export function createNewsAdminRoutes({ clock, database }: AppDependencies) {
   router.openapi(listPostsRoute, async (context) => {
     const query = context.req.valid('query');
     const { q, status } = query.filter;
-    const { orderBy, limit, offset } = getPageClauses(query, newsPosts);
     const where = and(
       matchSearchText(q, [newsPosts.title, newsPosts.summary, newsPosts.body]),
       status && hasStatus(status, clock.now()),
     );
-    const [posts, totalCount] = await Promise.all([
-      database
-        .select()
-        .from(newsPosts)
-        .where(where)
-        .orderBy(...orderBy)
-        .limit(limit)
-        .offset(offset),
-      database.$count(newsPosts, where),
-    ]);
-    return context.json(await toAdminPosts(posts), 200, getTotalCountHeader(totalCount));
+    const { rows: posts, headers } = await selectPage(query, {
+      matches: database.select().from(newsPosts).where(where),
+      matchCount: database.$count(newsPosts, where),
+      sortColumns: newsPosts,
+    });
+    return context.json(await toAdminPosts(posts), 200, headers);
   });
 
   router.openapi(getPostRoute, async (context) => {

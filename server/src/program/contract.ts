@@ -2,7 +2,7 @@ import { createRoute, z } from '@hono/zod-openapi';
 
 import { coordinateSchema, describeJson } from '../http/schemas.ts';
 
-export const programSchema = z
+const programSchema = z
   .object({
     name: z.string(),
     description: z.string(),

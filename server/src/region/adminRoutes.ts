@@ -1,7 +1,7 @@
 import { createAdminRouter } from '../admin/router.ts';
 import type { AppDependencies } from '../dependencies.ts';
 import { ApiError } from '../http/errors.ts';
-import { getCalendarDate } from '../lib/calendar.ts';
+import { getProgramDate } from '../program/getProgramDate.ts';
 import {
   activateRegionFileRoute,
   deleteRegionFileRoute,
@@ -22,9 +22,9 @@ import { readUpload } from './readUpload.ts';
 const MAX_CONCURRENT_UPLOAD_COUNT = 3;
 
 export function createRegionAdminRoutes(dependencies: AppDependencies) {
-  const { clock, config, database, region } = dependencies;
+  const { database, region } = dependencies;
   const router = createAdminRouter();
-  const getToday = () => getCalendarDate(clock.now(), config.timeZone);
+  const getToday = () => getProgramDate(dependencies);
   let uploadCount = 0;
 
   router.openapi(getRegionOverviewRoute, async (context) => {

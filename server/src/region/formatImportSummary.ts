@@ -1,4 +1,4 @@
-import { formatCount } from '../tabular/limits.ts';
+import { formatCount } from '../lib/formatNumbers.ts';
 import type { CountName } from './files/regionFile.ts';
 import type { RegionImportResult } from './importRegionDirectory.ts';
 

@@ -1,6 +1,7 @@
 import { readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { formatMegabytes } from '../lib/formatNumbers.ts';
 import { InputFileError } from '../lib/InputFileError.ts';
 import { MAX_FILE_BYTES, type RegionFileKind } from './files/regionFile.ts';
 
@@ -45,7 +46,7 @@ export async function listRegionDirectory(directory: string): Promise<RegionDire
         throw new InputFileError(filePath, 'it is not a file.');
       }
       if (stats.size > MAX_FILE_BYTES) {
-        const cause = `the file is larger than the limit of ${MAX_FILE_BYTES / 1e6} MB.`;
+        const cause = `the file is larger than the limit of ${formatMegabytes(MAX_FILE_BYTES)}.`;
         throw new InputFileError(filePath, cause);
       }
       entries.push({

@@ -2,8 +2,8 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { AppDependencies } from '../dependencies.ts';
 import { ApiError } from '../http/errors.ts';
-import { getCalendarDate } from '../lib/calendar.ts';
 import { listRegionLots } from '../lots/queries.ts';
+import { getProgramDate } from '../program/getProgramDate.ts';
 import { coalesceRuns } from './coalesceRuns.ts';
 import { listActiveFiles } from './files/queries.ts';
 import { closeIndexes, type Indexes, loadIndexes } from './loadIndexes.ts';
@@ -27,7 +27,7 @@ function listIds(files: RegionFile[]): number[] {
 
 /** Starts to load the active files and the lots, and follows every later change to them. */
 export function openRegion(dependencies: RegionDependencies): Region {
-  const { clock, config, database, events, logger } = dependencies;
+  const { database, events, logger } = dependencies;
   const closing = new AbortController();
   const listeners: (() => void)[] = [];
   let lotSnapshot: LotSnapshot = { version: 0, lots: shareValue([]) };
@@ -46,7 +46,7 @@ export function openRegion(dependencies: RegionDependencies): Region {
 
   const refreshFiles = coalesceRuns(async () => {
     closing.signal.throwIfAborted();
-    const today = getCalendarDate(clock.now(), config.timeZone);
+    const today = getProgramDate(dependencies);
     const files = selectServedFiles(await listActiveFiles(database), today);
     if (indexes && isDeepStrictEqual(listIds(files), listIds(indexes.files))) {
       return;

@@ -1,10 +1,11 @@
 import { ApiError } from '../http/errors.ts';
+import { formatMegabytes } from '../lib/formatNumbers.ts';
 import { MAX_FILE_BYTES } from './files/regionFile.ts';
 import { allocateSharedBytes } from './workers/sharedValue.ts';
 
 function assertWithinLimit(byteCount: number): void {
   if (byteCount > MAX_FILE_BYTES) {
-    const message = `The file is larger than the limit of ${MAX_FILE_BYTES / 1e6} MB.`;
+    const message = `The file is larger than the limit of ${formatMegabytes(MAX_FILE_BYTES)}.`;
     throw new ApiError(413, 'bodyTooLarge', message);
   }
 }

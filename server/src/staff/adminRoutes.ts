@@ -1,4 +1,4 @@
-import { getPageClauses, getTotalCountHeader } from '../admin/list.ts';
+import { selectPage } from '../admin/list.ts';
 import { createAdminRouter } from '../admin/router.ts';
 import type { AppDependencies } from '../dependencies.ts';
 import {
@@ -25,17 +25,12 @@ export function createStaffAdminRoutes(dependencies: AppDependencies) {
   router.use('/staff/*', requireAdministrator);
 
   router.openapi(listStaffRoute, async (context) => {
-    const { orderBy, limit, offset } = getPageClauses(context.req.valid('query'), staffMembers);
-    const [members, totalCount] = await Promise.all([
-      database
-        .select()
-        .from(staffMembers)
-        .orderBy(...orderBy)
-        .limit(limit)
-        .offset(offset),
-      database.$count(staffMembers),
-    ]);
-    return context.json(members, 200, getTotalCountHeader(totalCount));
+    const { rows: members, headers } = await selectPage(context.req.valid('query'), {
+      matches: database.select().from(staffMembers),
+      matchCount: database.$count(staffMembers),
+      sortColumns: staffMembers,
+    });
+    return context.json(members, 200, headers);
   });
 
   router.openapi(getStaffMemberRoute, async (context) => {

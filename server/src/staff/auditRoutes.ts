@@ -4,10 +4,9 @@ import { and, eq } from 'drizzle-orm';
 import {
   createListQuerySchema,
   describeList,
-  getPageClauses,
-  getTotalCountHeader,
   matchSearchText,
   searchTextSchema,
+  selectPage,
 } from '../admin/list.ts';
 import { createAdminRouter } from '../admin/router.ts';
 import type { AppDependencies } from '../dependencies.ts';
@@ -42,21 +41,15 @@ export function createAuditAdminRoutes({ database }: AppDependencies) {
   return createAdminRouter().openapi(listAuditEntriesRoute, async (context) => {
     const query = context.req.valid('query');
     const { q, resource } = query.filter;
-    const { orderBy, limit, offset } = getPageClauses(query, auditEntries);
     const where = and(
       matchSearchText(q, [auditEntries.summary, auditEntries.staffName]),
       resource ? eq(auditEntries.resource, resource) : undefined,
     );
-    const [rows, totalCount] = await Promise.all([
-      database
-        .select()
-        .from(auditEntries)
-        .where(where)
-        .orderBy(...orderBy)
-        .limit(limit)
-        .offset(offset),
-      database.$count(auditEntries, where),
-    ]);
-    return context.json(rows, 200, getTotalCountHeader(totalCount));
+    const { rows, headers } = await selectPage(query, {
+      matches: database.select().from(auditEntries).where(where),
+      matchCount: database.$count(auditEntries, where),
+      sortColumns: auditEntries,
+    });
+    return context.json(rows, 200, headers);
   });
 }

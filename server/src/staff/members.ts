@@ -22,28 +22,37 @@ export async function getStaffMember(database: Queryable, id: string): Promise<S
   return member;
 }
 
+export async function insertStaffMember(
+  transaction: Queryable,
+  identity: Omit<NewStaffMember, 'password'>,
+  passwordHash: string,
+): Promise<StaffMember> {
+  const id = randomUUID();
+  const [member] = await transaction
+    .insert(staffMembers)
+    .values({ id, ...identity })
+    .onConflictDoNothing()
+    .returning();
+  if (!member) {
+    throw createValidationError({ email: 'A staff member already has this email address' });
+  }
+  await transaction
+    .insert(staffCredentials)
+    .values({ id, userId: id, accountId: id, providerId: 'credential', password: passwordHash });
+  return member;
+}
+
 export async function createStaffMember(
   { database, clock }: Dependencies,
   actor: Actor,
   { password, ...identity }: NewStaffMember,
 ): Promise<StaffMember> {
-  const id = randomUUID();
   const passwordHash = await hashPassword(password);
   return database.transaction(async (transaction) => {
-    const [member] = await transaction
-      .insert(staffMembers)
-      .values({ id, ...identity })
-      .onConflictDoNothing()
-      .returning();
-    if (!member) {
-      throw createValidationError({ email: 'A staff member already has this email address' });
-    }
-    await transaction
-      .insert(staffCredentials)
-      .values({ id, userId: id, accountId: id, providerId: 'credential', password: passwordHash });
+    const member = await insertStaffMember(transaction, identity, passwordHash);
     await recordAudit(transaction, clock, actor, {
       resource: 'staff',
-      recordId: id,
+      recordId: member.id,
       summary: `Added ${member.name} as an ${member.role}`,
     });
     return member;

@@ -5,7 +5,7 @@ export type ColumnAliases<Field extends string> = Record<Field, readonly string[
 export type ColumnIndexes<Field extends string> = Record<Field, number | null>;
 
 /** `Bike Racks`, `BIKE_RACKS`, `bikeRacks` and `Bike racks (Y/N)` all become `bikeracks`. */
-export function normalizeColumnName(name: string): string {
+function normalizeColumnName(name: string): string {
   return name
     .toLowerCase()
     .replace(/\([^()]*\)/g, '')

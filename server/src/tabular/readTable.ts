@@ -1,8 +1,8 @@
 import { isUtf8 } from 'node:buffer';
 import { extname } from 'node:path';
 
+import { formatCount, formatMegabytes } from '../lib/formatNumbers.ts';
 import { InputFileError } from '../lib/InputFileError.ts';
-import { formatCount, formatMegabytes } from './limits.ts';
 import { readCsvTable } from './readCsvTable.ts';
 import { readGeoJsonTable } from './readGeoJsonTable.ts';
 import { readXlsxTable } from './readXlsxTable.ts';

@@ -3,10 +3,10 @@ import { finished } from 'node:stream/promises';
 import readWorkbook from 'read-excel-file/node';
 import yauzl from 'yauzl';
 
+import { formatMegabytes } from '../lib/formatNumbers.ts';
 import { InputFileError } from '../lib/InputFileError.ts';
 import { toCellText } from './cells.ts';
 import { findHeader } from './findHeader.ts';
-import { formatMegabytes } from './limits.ts';
 import { type ColumnNamePredicate, hasText, type Table } from './table.ts';
 
 /** Reads the sheet whose header has the most known column names. */

@@ -1,6 +1,6 @@
 import { and } from 'drizzle-orm';
 
-import { getPageClauses, getTotalCountHeader, matchSearchText } from '../admin/list.ts';
+import { matchSearchText, selectPage } from '../admin/list.ts';
 import { createDuplicateError } from '../admin/newRecords.ts';
 import { createAdminRouter } from '../admin/router.ts';
 import { assertCurrentVersion } from '../admin/versions.ts';
@@ -47,22 +47,16 @@ export function createVanpoolAdminRoutes({ clock, database }: AppDependencies) {
     const query = context.req.valid('query');
     const { q, status } = query.filter;
     const { originArea, destinationArea, contactNote } = vanpoolOpenings;
-    const { orderBy, limit, offset } = getPageClauses(query, vanpoolOpenings);
     const where = and(
       matchSearchText(q, [originArea, destinationArea, contactNote]),
       status && hasStatus(status, clock.now()),
     );
-    const [openings, totalCount] = await Promise.all([
-      database
-        .select()
-        .from(vanpoolOpenings)
-        .where(where)
-        .orderBy(...orderBy)
-        .limit(limit)
-        .offset(offset),
-      database.$count(vanpoolOpenings, where),
-    ]);
-    return context.json(openings.map(toAdminOpening), 200, getTotalCountHeader(totalCount));
+    const { rows: openings, headers } = await selectPage(query, {
+      matches: database.select().from(vanpoolOpenings).where(where),
+      matchCount: database.$count(vanpoolOpenings, where),
+      sortColumns: vanpoolOpenings,
+    });
+    return context.json(openings.map(toAdminOpening), 200, headers);
   });
 
   router.openapi(getOpeningRoute, async (context) => {

@@ -30,7 +30,7 @@ export function isMotorway({ highway }: Way): boolean {
   return highway === 'motorway' || highway === 'motorway_link';
 }
 
-export function isPath({ highway }: Way): boolean {
+function isPath({ highway }: Way): boolean {
   return highway === 'footway' || highway === 'cycleway' || highway === 'steps';
 }
 

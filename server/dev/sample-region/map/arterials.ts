@@ -2,8 +2,8 @@ import { createSpline, parseKilometerPoints, type Point } from '../geometry.ts';
 import type { Highway, StreetNetwork } from './StreetNetwork.ts';
 
 export const DOWNTOWN_BLOCK_METERS = 120;
-export const DOWNTOWN_HALF_WIDTH_METERS = 840;
-export const DOWNTOWN_HALF_HEIGHT_METERS = 600;
+const DOWNTOWN_HALF_WIDTH_METERS = 840;
+const DOWNTOWN_HALF_HEIGHT_METERS = 600;
 
 /** West to east. */
 const NUMBERED_STREETS = '1st 2nd 3rd 4th 5th 6th 7th 8th 9th 10th 11th 12th 13th 14th 15th';

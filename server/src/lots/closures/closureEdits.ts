@@ -4,10 +4,10 @@ import { assertCurrentVersion } from '../../admin/versions.ts';
 import type { Queryable } from '../../db/database.ts';
 import type { AppDependencies } from '../../dependencies.ts';
 import { createNotFoundError, createValidationError } from '../../http/errors.ts';
+import { getProgramDate } from '../../program/getProgramDate.ts';
 import type { Actor } from '../../staff/audit.ts';
 import { getAdminLot } from '../adminQueries.ts';
 import { changeLots } from '../changeLots.ts';
-import { getProgramDate } from '../getProgramDate.ts';
 import { lotClosures, lots } from '../tables.ts';
 import type { ClosureEdit, ClosureValues } from './adminContract.ts';
 

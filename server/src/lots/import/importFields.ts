@@ -1,4 +1,4 @@
-import { MEGABYTE } from '../../tabular/limits.ts';
+import { MEGABYTE } from '../../lib/formatNumbers.ts';
 import type { TableLimits } from '../../tabular/table.ts';
 import { LOT_FIELD_LABELS } from '../lotFields.ts';
 

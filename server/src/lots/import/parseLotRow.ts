@@ -1,7 +1,7 @@
 import type { Coordinate } from '../../lib/coordinate.ts';
+import { formatCount } from '../../lib/formatNumbers.ts';
 import { collapseWhitespace, quoteCell } from '../../tabular/cells.ts';
 import { createCoordinateReader } from '../../tabular/coordinates.ts';
-import { formatCount } from '../../tabular/limits.ts';
 import { getCell, hasExtraCells, type Table, type TableRow } from '../../tabular/table.ts';
 import { LOT_TEXT_MAX_LENGTHS, MAX_SPACES, roundDegrees } from '../lotFields.ts';
 import type { LotValues } from '../lotValues.ts';

@@ -1,5 +1,5 @@
+import { formatQuantity } from '../../lib/formatNumbers.ts';
 import { quoteCell } from '../../tabular/cells.ts';
-import { formatQuantity } from '../../tabular/limits.ts';
 import { getCell, type TableRow } from '../../tabular/table.ts';
 import { LOT_FIELD_LABELS } from '../lotFields.ts';
 import { parseYesNo } from './cellValues.ts';

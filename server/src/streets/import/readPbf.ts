@@ -1,3 +1,4 @@
+import { formatCount } from '../../lib/formatNumbers.ts';
 import { InputFileError } from '../../lib/InputFileError.ts';
 import { findLowerBound } from '../../lib/findLowerBound.ts';
 import type { Polyline } from '../geometry.ts';
@@ -33,7 +34,7 @@ function readWaysAndRelations(bytes: Buffer, fileName: string) {
       }
     }
     if (pointCount > MAX_POINT_COUNT) {
-      const limit = MAX_POINT_COUNT.toLocaleString('en-US');
+      const limit = formatCount(MAX_POINT_COUNT);
       throw new InputFileError(
         fileName,
         `The ways have more than ${limit} points. Use a smaller extract.`,

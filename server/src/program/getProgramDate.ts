@@ -1,7 +1,10 @@
 import type { AppDependencies } from '../dependencies.ts';
 import { type CalendarDate, getCalendarDate } from '../lib/calendar.ts';
 
-/** Returns today's date in the program's time zone, which closures are dated in. */
-export function getProgramDate({ clock, config }: AppDependencies): CalendarDate {
+/** Returns today's date in the program's time zone. */
+export function getProgramDate({
+  clock,
+  config,
+}: Pick<AppDependencies, 'clock' | 'config'>): CalendarDate {
   return getCalendarDate(clock.now(), config.timeZone);
 }
