@@ -1,32 +1,26 @@
-import { QueryClient } from '@tanstack/react-query';
-import { Admin, CustomRoutes, HttpError, Resource } from 'react-admin';
+import { Admin, CustomRoutes, Resource } from 'react-admin';
 import { Route } from 'react-router-dom';
 
 import { forecastResource } from './air/forecastResource.tsx';
 import { alertResource } from './alerts/alertResource.tsx';
 import { authProvider } from './api/authProvider.ts';
 import { dataProvider } from './api/dataProvider.ts';
-import { regionResource } from './region/regionResource.tsx';
+import { queryClient } from './api/queryClient.ts';
 import { DashboardPage } from './dashboard/DashboardPage.tsx';
 import { feedbackResource } from './feedback/feedbackResource.tsx';
-import { programResource } from './program/programResource.tsx';
 import { lotResource } from './lots/lotResource.tsx';
 import { newsResource } from './news/newsResource.tsx';
+import { programResource } from './program/programResource.tsx';
+import { regionResource } from './region/regionResource.tsx';
 import { AdminLayout } from './shell/AdminLayout.tsx';
 import { i18nProvider } from './shell/i18nProvider.ts';
+import { AccessDeniedPage, NotFoundPage } from './shell/NoticePage.tsx';
 import { SignInPage } from './shell/SignInPage.tsx';
 import { darkTheme, lightTheme } from './shell/theme.ts';
 import { auditResource } from './staff/auditResource.tsx';
 import { ChangePasswordPage } from './staff/ChangePasswordPage.tsx';
 import { staffResource } from './staff/staffResource.tsx';
 import { vanpoolResource } from './vanpools/vanpoolResource.tsx';
-
-function shouldRetry(failureCount: number, error: Error): boolean {
-  const isTransient = error instanceof HttpError && (error.status === 0 || error.status >= 500);
-  return isTransient && failureCount < 2;
-}
-
-const queryClient = new QueryClient({ defaultOptions: { queries: { retry: shouldRetry } } });
 
 export function App() {
   return (
@@ -38,6 +32,8 @@ export function App() {
       layout={AdminLayout}
       dashboard={DashboardPage}
       loginPage={SignInPage}
+      catchAll={NotFoundPage}
+      accessDenied={AccessDeniedPage}
       lightTheme={lightTheme}
       darkTheme={darkTheme}
       requireAuth
@@ -48,8 +44,8 @@ export function App() {
       <Resource {...forecastResource} />
       <Resource {...vanpoolResource} />
       <Resource {...alertResource} />
-      <Resource {...regionResource} />
       <Resource {...feedbackResource} />
+      <Resource {...regionResource} />
       <Resource {...programResource} />
       <Resource {...staffResource} />
       <Resource {...auditResource} />

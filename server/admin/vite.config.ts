@@ -8,5 +8,7 @@ export default defineConfig({
     // The content security policy allows fonts from files only.
     assetsInlineLimit: 0,
     chunkSizeWarningLimit: 2000,
+    // Material UI marks hundreds of modules "use client", which only server rendering reads.
+    rolldownOptions: { checks: { moduleLevelDirective: false } },
   },
 });

@@ -5,13 +5,12 @@ import { Link } from 'react-router-dom';
 
 import { SendAlertButton } from '../alerts/SendAlertButton.tsx';
 import { api, getData, type Schemas } from '../api/client.ts';
-import { formatCalendarDate, useProgramTime } from '../components/programTime.tsx';
 import { TwoLineText } from '../components/TwoLineText.tsx';
-import { useAction } from '../components/useAction.ts';
+import { formatDateWithWeekday } from '../lib/formats.ts';
+import { useAction } from '../lib/useAction.ts';
+import { useProgramTime } from '../lib/useProgramTime.ts';
 
 type ForecastStatus = Schemas['ForecastStatus'];
-
-const ALERT_STYLE = { alignItems: 'center', '& .MuiAlert-action': { pt: 0 } };
 
 function SourceCard({ attemptedAt, succeededAt, fetchError }: ForecastStatus) {
   const { formatInstant } = useProgramTime();
@@ -57,8 +56,8 @@ function MissingForecastAlert({ date }: { date: string }) {
     </Button>
   );
   return (
-    <Alert severity="warning" action={enterButton} sx={ALERT_STYLE}>
-      There is no forecast for {formatCalendarDate(date)}.
+    <Alert severity="warning" action={enterButton}>
+      There is no forecast for {formatDateWithWeekday(date)}.
     </Alert>
   );
 }
@@ -68,8 +67,8 @@ function WorsenedForecastAlert({ date }: { date: string }) {
     <SendAlertButton type="air" contentId={date} label="Send correction" color="inherit" />
   );
   return (
-    <Alert severity="warning" action={sendButton} sx={ALERT_STYLE}>
-      The forecast for {formatCalendarDate(date)} is now worse than riders were told.
+    <Alert severity="warning" action={sendButton}>
+      The forecast for {formatDateWithWeekday(date)} is now worse than riders were told.
     </Alert>
   );
 }

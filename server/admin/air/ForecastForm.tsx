@@ -21,22 +21,18 @@ import {
   MAX_AQI,
   POLLUTANTS,
 } from '../../src/air/category.ts';
-import { useRecipientPhrase } from '../alerts/subscribers.ts';
+import { useRecipientPhrase } from '../alerts/useRecipientPhrase.ts';
 import type { Schemas } from '../api/client.ts';
 import { DeleteRecordButton } from '../components/DeleteRecordButton.tsx';
 import { EnterKeyGuard } from '../components/EnterKeyGuard.tsx';
-import { useProgramTime } from '../components/programTime.tsx';
 import { RecordForm } from '../components/RecordForm.tsx';
+import { useProgramTime } from '../lib/useProgramTime.ts';
 import { CategoryChip } from './CategoryChip.tsx';
 
 type Forecast = Schemas['AdminForecast'];
 
 const CATEGORY_CHOICES = AIR_CATEGORIES.map((id) => ({ id, name: CATEGORY_NAMES[id] }));
 const POLLUTANT_CHOICES = POLLUTANTS.map((id) => ({ id, name: id }));
-
-export function useTomorrow(): string {
-  return useProgramTime().getNow().toPlainDate().add({ days: 1 }).toString();
-}
 
 function LevelInputs() {
   const aqi = useWatch<Forecast, 'aqi'>({ name: 'aqi' });
@@ -62,7 +58,7 @@ function LevelInputs() {
 
 function SaveNotice({ takenDates }: { takenDates: string[] }) {
   const { forecastDate, alertedCategory } = useWatch<Forecast>();
-  const isTomorrow = forecastDate === useTomorrow();
+  const isTomorrow = forecastDate === useProgramTime().tomorrow;
   const recipients = useRecipientPhrase('air');
 
   if (forecastDate && takenDates.includes(forecastDate)) {
@@ -72,7 +68,7 @@ function SaveNotice({ takenDates }: { takenDates: string[] }) {
       </Button>
     );
     return (
-      <Alert severity="warning" action={correctButton} sx={{ alignItems: 'center' }}>
+      <Alert severity="warning" action={correctButton}>
         This date already has a forecast.
       </Alert>
     );
@@ -98,7 +94,7 @@ interface ForecastFormProps {
 
 export function ForecastForm({ defaultValues, takenDates = [] }: ForecastFormProps) {
   const isSaved = useRecordContext<Forecast>()?.id !== undefined;
-  const tomorrow = useTomorrow();
+  const { tomorrow } = useProgramTime();
   const deleteButton = (
     <DeleteRecordButton recordName="forecast">
       It disappears from the app. If the agency has a forecast for this date, the next fetch brings

@@ -4,13 +4,17 @@ import { DataTable, useGetList, type ResourceProps } from 'react-admin';
 
 import { SendAlertButton } from '../alerts/SendAlertButton.tsx';
 import type { Schemas } from '../api/client.ts';
+import { CreatePage } from '../components/CreatePage.tsx';
+import { EditPage } from '../components/EditPage.tsx';
+import { InstantText } from '../components/InstantText.tsx';
 import { ListPage } from '../components/ListPage.tsx';
-import { formatCalendarDate, InstantText, useProgramTime } from '../components/programTime.tsx';
-import { CreatePage, EditPage } from '../components/RecordForm.tsx';
+import { RecordLink } from '../components/RecordLink.tsx';
 import { StatusChip } from '../components/StatusChip.tsx';
+import { formatDateWithWeekday } from '../lib/formats.ts';
+import { useProgramTime } from '../lib/useProgramTime.ts';
 import { CategoryChip } from './CategoryChip.tsx';
 import { FetchStatusCard } from './FetchStatusCard.tsx';
-import { ForecastForm, useTomorrow } from './ForecastForm.tsx';
+import { ForecastForm } from './ForecastForm.tsx';
 
 type Forecast = Schemas['AdminForecast'];
 
@@ -19,8 +23,8 @@ const NEWEST_FIRST = { field: 'forecastDate', order: 'DESC' } as const;
 const FORM_DESCRIPTION = 'A fetch from the agency never overwrites what you save here.';
 
 function ForecastList() {
-  const today = useProgramTime().getNow().toPlainDate().toString();
-  const relativeNames = { [today]: 'Today', [useTomorrow()]: 'Tomorrow' };
+  const { today, tomorrow } = useProgramTime();
+  const relativeNames = { [today]: 'Today', [tomorrow]: 'Tomorrow' };
 
   return (
     <ListPage
@@ -29,15 +33,17 @@ function ForecastList() {
       sort={NEWEST_FIRST}
       createLabel="Enter a forecast"
       summary={<FetchStatusCard />}
-      empty={{ title: 'No forecasts yet', hint: 'Fetch the agency’s forecast, or enter one.' }}
+      empty={{ title: 'No forecasts yet', hint: 'Each day’s forecast is listed here.' }}
     >
       <DataTable bulkActionButtons={false}>
         <DataTable.Col<Forecast>
           source="forecastDate"
           label="Date"
-          render={({ forecastDate }) => (
+          render={({ id, forecastDate }) => (
             <Typography sx={{ fontWeight: 700, whiteSpace: 'nowrap' }}>
-              {relativeNames[forecastDate] ?? formatCalendarDate(forecastDate)}
+              <RecordLink path={id}>
+                {relativeNames[forecastDate] ?? formatDateWithWeekday(forecastDate)}
+              </RecordLink>
             </Typography>
           )}
         />
@@ -81,7 +87,7 @@ function ForecastList() {
 }
 
 function ForecastCreate() {
-  const forecastDate = useTomorrow();
+  const forecastDate = useProgramTime().tomorrow;
   const { data: forecasts, isPending } = useGetList<Forecast>('forecasts', {
     pagination: { page: 1, perPage: 7 },
     sort: NEWEST_FIRST,
@@ -110,7 +116,7 @@ function ForecastCreate() {
 function ForecastEdit() {
   return (
     <EditPage<Forecast>
-      getTitle={(forecast) => `Forecast for ${formatCalendarDate(forecast.forecastDate)}`}
+      getTitle={(forecast) => `Forecast for ${formatDateWithWeekday(forecast.forecastDate)}`}
       description={FORM_DESCRIPTION}
       parent={PARENT}
       maxWidth={720}

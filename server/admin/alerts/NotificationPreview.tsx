@@ -1,16 +1,7 @@
 import { Box, Stack, Typography } from '@mui/material';
 
+import { clampLines } from '../lib/clampLines.ts';
 import logoUrl from '../shell/logo.svg';
-
-function clampLines(lineCount: number) {
-  return {
-    display: '-webkit-box',
-    WebkitBoxOrient: 'vertical',
-    WebkitLineClamp: lineCount,
-    overflow: 'hidden',
-    overflowWrap: 'anywhere',
-  } as const;
-}
 
 /** An alert as a phone shows it, with long text cut off at about the same place. */
 export function NotificationPreview({ title, body }: { title: string; body: string }) {

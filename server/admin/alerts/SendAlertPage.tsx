@@ -1,12 +1,14 @@
-import { Alert, Card, List, ListItem, Skeleton, Typography } from '@mui/material';
+import { Box, Card, List, ListItem, Typography } from '@mui/material';
 import { useGetList, type RaRecord, type UseGetListHookValue } from 'react-admin';
 
 import { describeLevel } from '../../src/air/category.ts';
 import type { AlertType } from '../../src/alerts/PushSender.ts';
 import type { Schemas } from '../api/client.ts';
 import { Page } from '../components/Page.tsx';
-import { formatCalendarDate, useProgramTime } from '../components/programTime.tsx';
+import { QueryPlaceholder } from '../components/QueryPlaceholder.tsx';
 import { TwoLineText } from '../components/TwoLineText.tsx';
+import { formatDateWithWeekday } from '../lib/formats.ts';
+import { useProgramTime } from '../lib/useProgramTime.ts';
 import { SendAlertButton } from './SendAlertButton.tsx';
 
 const FIRST_PAGE = { page: 1, perPage: 5 };
@@ -15,7 +17,7 @@ interface SubjectCardProps<Item extends RaRecord> {
   type: AlertType;
   heading: string;
   emptyText: string;
-  list: Pick<UseGetListHookValue<Item>, 'data' | 'error'>;
+  list: Pick<UseGetListHookValue<Item>, 'data' | 'error' | 'refetch'>;
   describe: (item: Item) => { title: string; detail: string };
 }
 
@@ -24,12 +26,11 @@ function SubjectCard<Item extends RaRecord>(props: SubjectCardProps<Item>) {
   return (
     <Card component="section" aria-label={heading} sx={{ px: 3, pt: 2.5, pb: 1, mb: 2 }}>
       <Typography variant="h2">{heading}</Typography>
-      {list.error && (
-        <Alert severity="error" sx={{ my: 1.5 }}>
-          {list.error.message}
-        </Alert>
+      {!list.data && (
+        <Box sx={{ py: 1.5 }}>
+          <QueryPlaceholder query={list} height={56} />
+        </Box>
       )}
-      {!list.data && !list.error && <Skeleton height={72} />}
       {list.data?.length === 0 && (
         <Typography color="textSecondary" sx={{ py: 1.5 }}>
           {emptyText}
@@ -53,8 +54,7 @@ function SubjectCard<Item extends RaRecord>(props: SubjectCardProps<Item>) {
 }
 
 export function SendAlertPage() {
-  const { getNow, formatInstant } = useProgramTime();
-  const today = getNow().toPlainDate().toString();
+  const { today, formatInstant } = useProgramTime();
   const forecasts = useGetList<Schemas['AdminForecast']>('forecasts', {
     pagination: FIRST_PAGE,
     sort: { field: 'forecastDate', order: 'DESC' },
@@ -82,11 +82,11 @@ export function SendAlertPage() {
         heading="Forecasts"
         emptyText="There is no forecast for today or tomorrow."
         list={{
+          ...forecasts,
           data: forecasts.data?.filter((forecast) => forecast.forecastDate >= today),
-          error: forecasts.error,
         }}
         describe={(forecast) => ({
-          title: formatCalendarDate(forecast.forecastDate),
+          title: formatDateWithWeekday(forecast.forecastDate),
           detail: describeLevel(forecast),
         })}
       />

@@ -1,22 +1,27 @@
 import NotificationsIcon from '@mui/icons-material/NotificationsOutlined';
 import { Box, LinearProgress, Typography } from '@mui/material';
-import { DataTable, SelectInput, type ResourceProps } from 'react-admin';
+import { DataTable, type ResourceProps } from 'react-admin';
 
+import { formatCount, formatQuantity } from '../../src/lib/formatNumbers.ts';
 import type { Schemas } from '../api/client.ts';
+import { InstantText } from '../components/InstantText.tsx';
+import { createSelectFilter } from '../components/listFilters.tsx';
 import { ListPage } from '../components/ListPage.tsx';
-import { InstantText } from '../components/programTime.tsx';
-import { StatusChip, type Tone } from '../components/StatusChip.tsx';
+import { StatusChip, type StatusLabel } from '../components/StatusChip.tsx';
 import { TwoLineText } from '../components/TwoLineText.tsx';
 import { SendAlertPage } from './SendAlertPage.tsx';
-import { formatPhoneCount } from './subscribers.ts';
 
 type AdminAlert = Schemas['AdminAlert'];
 
 const REFRESH_INTERVAL_MS = 5000;
 
-const TYPE_NAMES = { air: 'Air quality', news: 'News', vanpool: 'Vanpool' };
+const ALERT_TYPES = {
+  air: { label: 'Air quality' },
+  news: { label: 'News' },
+  vanpool: { label: 'Vanpool' },
+};
 
-const STATUS_CHIPS: Record<AdminAlert['status'], { label: string; tone: Tone }> = {
+const STATUS_CHIPS: Record<AdminAlert['status'], StatusLabel> = {
   scheduled: { label: 'Scheduled', tone: 'info' },
   sending: { label: 'Sending', tone: 'info' },
   sent: { label: 'Sent', tone: 'success' },
@@ -25,22 +30,14 @@ const STATUS_CHIPS: Record<AdminAlert['status'], { label: string; tone: Tone }> 
   replaced: { label: 'Replaced', tone: 'neutral' },
 };
 
-const FILTERS = [
-  <SelectInput
-    key="type"
-    source="type"
-    choices={Object.entries(TYPE_NAMES).map(([id, name]) => ({ id, name }))}
-    emptyText="All types"
-    alwaysOn
-  />,
-];
+const FILTERS = [createSelectFilter('type', ALERT_TYPES)];
 
 function DeliveryProgress({ recipientCount, deliveredCount }: AdminAlert) {
   if (recipientCount === 0) return null;
   const percent = Math.min(100, Math.floor((100 * deliveredCount) / recipientCount));
   return (
     <Box sx={{ minWidth: 110, whiteSpace: 'nowrap' }}>
-      {deliveredCount.toLocaleString('en-US')} ({percent}%)
+      {formatCount(deliveredCount)} ({percent}%)
       <LinearProgress
         aria-label="Share delivered"
         variant="determinate"
@@ -74,7 +71,7 @@ function AlertList() {
         <DataTable.Col<AdminAlert>
           label="Type"
           sx={{ whiteSpace: 'nowrap' }}
-          render={({ type }) => TYPE_NAMES[type]}
+          render={({ type }) => ALERT_TYPES[type].label}
         />
         <DataTable.Col<AdminAlert>
           source="sendAt"
@@ -95,7 +92,7 @@ function AlertList() {
         <DataTable.Col<AdminAlert>
           label="Sent to"
           sx={{ whiteSpace: 'nowrap' }}
-          render={({ sentAt, recipientCount }) => sentAt && formatPhoneCount(recipientCount)}
+          render={({ sentAt, recipientCount }) => sentAt && formatQuantity(recipientCount, 'phone')}
         />
         <DataTable.Col<AdminAlert>
           label="Delivered"

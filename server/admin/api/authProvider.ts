@@ -1,4 +1,4 @@
-import { HttpError, type AuthProvider } from 'react-admin';
+import type { AuthProvider } from 'react-admin';
 
 import { api, getData, sendRequest, type Schemas } from './client.ts';
 
@@ -41,11 +41,8 @@ export const authProvider: AuthProvider = {
     // `message: false` opens the sign-in page without a notification.
     await getSession().catch(() => Promise.reject({ message: false }));
   },
-  async checkError(error) {
-    if (error instanceof HttpError && error.status === 401 && error.body.code === 'signedOut') {
-      throw error;
-    }
-  },
+  // Rejecting would leave the page and lose its text. ExpiredSessionDialog handles a 401 instead.
+  checkError: () => Promise.resolve(),
   async getIdentity() {
     const { id, name } = await getSession();
     return { id, fullName: name };

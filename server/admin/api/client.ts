@@ -5,11 +5,20 @@ import type { components, paths } from './generated.ts';
 
 export type Schemas = components['schemas'];
 
-/** Converts the API's error body. react-admin shows `body.errors` beside the form's fields. */
+const NO_RESPONSE_ERROR = {
+  code: 'noResponse',
+  message: 'The server did not answer. Check your connection, then try again.',
+  fields: undefined,
+};
+
+/**
+ * Converts the API's error body. react-admin copies `body.errors` into a form's errors, where
+ * `root` holds those of no field. A form without errors counts as saved, and can be left unasked.
+ */
 export function toHttpError(status: number, body?: Partial<Schemas['ErrorBody']>): HttpError {
-  const { code, fields, message = 'The server did not answer. Try again.' } = body?.error ?? {};
-  const summary = fields ? Object.values(fields).join('. ') : message;
-  return new HttpError(summary, status, { code, errors: fields });
+  const { code, fields, message } = body?.error ?? NO_RESPONSE_ERROR;
+  const cause = fields ? Object.values(fields).join('. ') : message;
+  return new HttpError(cause, status, { code, errors: fields ?? { root: { code, cause } } });
 }
 
 /** `fetch` that rejects with an `HttpError` whose message staff can read. */

@@ -27,7 +27,7 @@ export function DeleteRecordButton({ recordName, children }: DeleteRecordButtonP
       label="Delete"
       color="error"
       title={`Delete this ${recordName}?`}
-      successMessage={`The ${recordName} is deleted`}
+      successMessage="Deleted"
       onConfirm={deleteRecord}
     >
       {children}

@@ -1,5 +1,5 @@
 import AddIcon from '@mui/icons-material/Add';
-import { Alert, Box, Button, Card, Skeleton } from '@mui/material';
+import { Box, Button, Card } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
 import {
   FilterForm,
@@ -13,6 +13,7 @@ import { Link } from 'react-router-dom';
 
 import { EmptyMessage } from './EmptyMessage.tsx';
 import { Page, type PageProps } from './Page.tsx';
+import { QueryPlaceholder } from './QueryPlaceholder.tsx';
 
 interface ListContentProps {
   empty: { title: string; hint: string };
@@ -21,17 +22,10 @@ interface ListContentProps {
 }
 
 function ListContent({ empty, children }: ListContentProps) {
-  const { data, error, filterValues, refetch } = useListContext();
-  if (error) {
-    const retryButton = <Button onClick={() => refetch()}>Retry</Button>;
-    return (
-      <Alert severity="error" action={retryButton} sx={{ alignItems: 'center' }}>
-        {error.message}
-      </Alert>
-    );
-  }
-  if (!data) {
-    return <Skeleton variant="rounded" height={240} />;
+  const query = useListContext();
+  const { data, filterValues } = query;
+  if (!data || query.error) {
+    return <QueryPlaceholder query={query} />;
   }
   if (data.length === 0) {
     const isFiltered = Object.keys(filterValues).length > 0;

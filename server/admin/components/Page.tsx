@@ -23,6 +23,7 @@ export function Page({
 }: PageProps) {
   return (
     <Box component="section" sx={{ maxWidth }}>
+      <title>{`${title} · Lotline admin`}</title>
       {parent && (
         <Button
           component={Link}

@@ -1,82 +1,78 @@
-import AirIcon from '@mui/icons-material/Air';
-import VanIcon from '@mui/icons-material/AirportShuttleOutlined';
-import NewsIcon from '@mui/icons-material/Newspaper';
-import { Alert, Box, Button, Card, Skeleton, Stack, Typography } from '@mui/material';
+import { Box, Button, Stack, Typography } from '@mui/material';
 import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 import { Link } from 'react-router-dom';
 
-import { api, getData, type Schemas } from '../api/client.ts';
 import { Page } from '../components/Page.tsx';
-import { useProgramTime } from '../components/programTime.tsx';
+import { QueryPlaceholder } from '../components/QueryPlaceholder.tsx';
+import { useProgramTime } from '../lib/useProgramTime.ts';
 import { listAttentionItems } from './attentionItems.ts';
 import { AttentionList } from './AttentionList.tsx';
-import { IconTile } from './IconTile.tsx';
+import { fetchOverview } from './fetchOverview.ts';
+import { RecentChanges } from './RecentChanges.tsx';
+import { RiderSummary } from './RiderSummary.tsx';
+import { SubscriberCards } from './SubscriberCards.tsx';
 
 const REFRESH_INTERVAL_MS = 60_000;
 
-const ALERT_TYPES = [
-  { type: 'air', label: 'Air quality', icon: AirIcon },
-  { type: 'news', label: 'News', icon: NewsIcon },
-  { type: 'vanpool', label: 'Vanpool availability', icon: VanIcon },
-] as const;
+const SHORTCUTS = (
+  <>
+    <Button component={Link} to="/vanpools/create" variant="outlined">
+      Add a vanpool opening
+    </Button>
+    <Button component={Link} to="/news/create" variant="contained">
+      Write a post
+    </Button>
+  </>
+);
 
-function SubscriberCards({ counts }: { counts: Schemas['Dashboard']['subscriberCounts'] }) {
+function Section({ title, children }: { title: string; children: ReactNode }) {
   return (
-    <Box
-      sx={{ display: 'grid', gridTemplateColumns: 'repeat(auto-fit, minmax(220px, 1fr))', gap: 2 }}
-    >
-      {ALERT_TYPES.map(({ type, label, icon }) => (
-        <Card key={type} sx={{ display: 'flex', alignItems: 'center', gap: 2, p: 2.5 }}>
-          <IconTile icon={icon} color="info" />
-          <div>
-            <Typography variant="h1" component="p">
-              {counts[type].toLocaleString('en-US')}
-            </Typography>
-            <Typography color="textSecondary">{label}</Typography>
-          </div>
-        </Card>
-      ))}
+    <Box component="section" aria-label={title} sx={{ minWidth: 0 }}>
+      <Typography variant="h2" sx={{ mb: 1.5 }}>
+        {title}
+      </Typography>
+      {children}
     </Box>
   );
 }
 
 export function DashboardPage() {
-  const today = useProgramTime().getNow().toPlainDate();
-  const { data: dashboard, error } = useQuery({
+  const { now } = useProgramTime();
+  const query = useQuery({
     queryKey: ['dashboard'],
-    queryFn: () => getData(api.GET('/admin/api/dashboard')),
+    queryFn: fetchOverview,
     refetchInterval: REFRESH_INTERVAL_MS,
   });
+  // After a failed refresh, the cached overview could wrongly say that nothing needs attention.
+  const overview = query.isSuccess ? query.data : undefined;
 
   return (
     <Page
       title="Dashboard"
-      description={today.toLocaleString('en-US', { dateStyle: 'full' })}
-      actions={
-        <>
-          <Button component={Link} to="/vanpools/create" variant="outlined">
-            Post a vanpool opening
-          </Button>
-          <Button component={Link} to="/news/create" variant="contained">
-            Write a news post
-          </Button>
-        </>
-      }
+      description={now.toPlainDate().toLocaleString('en-US', { dateStyle: 'full' })}
+      actions={SHORTCUTS}
     >
-      <Stack sx={{ gap: 1.5, pt: 1 }}>
-        {error && <Alert severity="error">{error.message}</Alert>}
-        {!dashboard && !error && <Skeleton variant="rounded" height={280} />}
-        {dashboard && (
-          <>
-            <Typography variant="h2">Needs attention</Typography>
-            <AttentionList items={listAttentionItems(dashboard)} />
-            <Typography variant="h2" sx={{ mt: 2.5 }}>
-              Phones subscribed to alerts
-            </Typography>
-            <SubscriberCards counts={dashboard.subscriberCounts} />
-          </>
-        )}
-      </Stack>
+      {overview ? (
+        <Stack sx={{ gap: 3.5, pt: 1 }}>
+          <Section title="Needs attention">
+            <AttentionList items={listAttentionItems(overview)} />
+          </Section>
+          <Section title="Phones subscribed to alerts">
+            <SubscriberCards counts={overview.subscriberCounts} />
+          </Section>
+          <Box sx={{ display: 'grid', gridTemplateColumns: { md: '1fr 1fr' }, gap: '28px 16px' }}>
+            <Section title="What riders see now">
+              <RiderSummary overview={overview} />
+            </Section>
+            <Section title="Recent changes">
+              <RecentChanges />
+            </Section>
+          </Box>
+        </Stack>
+      ) : (
+        <QueryPlaceholder query={query} />
+      )}
     </Page>
   );
 }

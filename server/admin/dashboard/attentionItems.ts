@@ -1,7 +1,6 @@
-import type { Schemas } from '../api/client.ts';
-import { formatCalendarDate } from '../components/programTime.tsx';
-
-type Dashboard = Schemas['Dashboard'];
+import { formatQuantity } from '../../src/lib/formatNumbers.ts';
+import { formatDateWithWeekday } from '../lib/formats.ts';
+import type { Overview } from './fetchOverview.ts';
 
 export interface AttentionItem {
   severity: 'error' | 'warning' | 'info';
@@ -10,48 +9,50 @@ export interface AttentionItem {
   action?: { label: string; path: string };
 }
 
+const SEVERITY_RANKS = { error: 0, warning: 1, info: 2 };
+
 const TASK_DESCRIPTIONS = {
   sendDueAlerts: 'Sending alerts',
   checkForecasts: 'Checking for forecasts',
   pruneRecords: 'Clearing out old records',
 };
 
-function listForecastItems(dashboard: Dashboard): AttentionItem[] {
+function listForecastItems(overview: Overview): AttentionItem[] {
   const items: AttentionItem[] = [
-    ...dashboard.worsenedForecastDates.map((date) => ({
+    ...overview.worsenedForecastDates.map((date) => ({
       severity: 'error' as const,
-      title: `The forecast for ${formatCalendarDate(date)} got worse`,
-      detail: 'Riders were alerted to a better category than the agency now expects.',
+      title: `The forecast for ${formatDateWithWeekday(date)} got worse`,
+      detail: 'Riders were alerted to a better category than the one now expected.',
       action: { label: 'Send a correction', path: `/forecasts/${date}` },
     })),
-    ...dashboard.missingForecastDates.map((date) => ({
+    ...overview.missingForecastDates.map((date) => ({
       severity: 'warning' as const,
-      title: `No forecast for ${formatCalendarDate(date)}`,
-      detail: 'Fetch it again, or enter it from the agency’s website.',
+      title: `No forecast for ${formatDateWithWeekday(date)}`,
+      detail: 'Riders get no air quality alert or advice for that day until there is one.',
       action: { label: 'Open forecasts', path: '/forecasts' },
     })),
   ];
-  if (dashboard.forecastFetchError) {
+  if (overview.forecastFetchError) {
     items.push({
       severity: 'warning',
       title: 'The last forecast fetch failed',
-      detail: dashboard.forecastFetchError,
+      detail: overview.forecastFetchError,
       action: { label: 'Open forecasts', path: '/forecasts' },
     });
   }
   return items;
 }
 
-function listScheduleItems({ scheduleStatus, lastServiceDate }: Dashboard): AttentionItem[] {
+function listScheduleItems({ scheduleStatus, lastServiceDate }: Overview): AttentionItem[] {
   if (scheduleStatus === 'current') {
     return [];
   }
-  const action = { label: 'Upload a schedule', path: '/region' };
-  const detail = 'Riders cannot plan trips until you upload a current one.';
+  const action = { label: 'Add a schedule', path: '/region' };
+  const detail = 'Riders cannot plan trips until you add a current one.';
   if (!lastServiceDate) {
     return [{ severity: 'error', title: 'There is no transit schedule', detail, action }];
   }
-  const date = formatCalendarDate(lastServiceDate);
+  const date = formatDateWithWeekday(lastServiceDate);
   if (scheduleStatus === 'expired') {
     return [{ severity: 'error', title: `The transit schedule ended on ${date}`, detail, action }];
   }
@@ -59,13 +60,34 @@ function listScheduleItems({ scheduleStatus, lastServiceDate }: Dashboard): Atte
     {
       severity: 'warning',
       title: `The transit schedule ends on ${date}`,
-      detail: 'Upload the next one now. It takes over on its first day.',
+      detail: 'Add the next one now. It takes over on its first day.',
       action,
     },
   ];
 }
 
-function listJobItems({ failedTaskNames }: Dashboard): AttentionItem[] {
+function listSetupItems({ lots, program }: Overview): AttentionItem[] {
+  const items: AttentionItem[] = [];
+  if (lots.length === 0) {
+    items.push({
+      severity: 'error',
+      title: 'There are no lots',
+      detail: 'Riders see an empty map until you import your inventory or add a lot.',
+      action: { label: 'Import lots', path: '/lots/import' },
+    });
+  }
+  if (!Object.values(program.contact).some(Boolean)) {
+    items.push({
+      severity: 'warning',
+      title: 'Riders have no way to contact you',
+      detail: 'Add a phone number, an email address or a website for the About screen.',
+      action: { label: 'Add details', path: '/program' },
+    });
+  }
+  return items;
+}
+
+function listJobItems({ failedTaskNames }: Overview): AttentionItem[] {
   return failedTaskNames.map((taskName) => ({
     severity: 'error',
     title: `${TASK_DESCRIPTIONS[taskName]} failed`,
@@ -73,27 +95,27 @@ function listJobItems({ failedTaskNames }: Dashboard): AttentionItem[] {
   }));
 }
 
-function listFeedbackItems({ newFeedbackCount }: Dashboard): AttentionItem[] {
+function listFeedbackItems({ newFeedbackCount }: Overview): AttentionItem[] {
   if (newFeedbackCount === 0) {
     return [];
   }
   const query = new URLSearchParams({ filter: JSON.stringify({ status: 'new' }) });
-  const noun = newFeedbackCount === 1 ? 'message' : 'messages';
   return [
     {
       severity: 'info',
-      title: `${newFeedbackCount.toLocaleString('en-US')} new feedback ${noun}`,
+      title: formatQuantity(newFeedbackCount, 'new feedback message'),
       detail: 'Reply if the rider left an email address, then mark the message handled.',
       action: { label: 'Read feedback', path: `/feedback?${query}` },
     },
   ];
 }
 
-export function listAttentionItems(dashboard: Dashboard): AttentionItem[] {
+export function listAttentionItems(overview: Overview): AttentionItem[] {
   return [
-    ...listJobItems(dashboard),
-    ...listForecastItems(dashboard),
-    ...listScheduleItems(dashboard),
-    ...listFeedbackItems(dashboard),
-  ];
+    ...listJobItems(overview),
+    ...listForecastItems(overview),
+    ...listScheduleItems(overview),
+    ...listSetupItems(overview),
+    ...listFeedbackItems(overview),
+  ].sort((first, second) => SEVERITY_RANKS[first.severity] - SEVERITY_RANKS[second.severity]);
 }

@@ -1,15 +1,19 @@
 import ReplyIcon from '@mui/icons-material/Reply';
-import { Box, Button, Card, Stack, Typography } from '@mui/material';
-import { ShowBase, useDataProvider, useRecordContext, useRedirect } from 'react-admin';
+import { Button, Card, Stack, Typography } from '@mui/material';
+import { ShowBase, useShowContext } from 'react-admin';
 
 import type { Schemas } from '../api/client.ts';
-import { ConfirmButton } from '../components/ConfirmButton.tsx';
+import { CardActionRow } from '../components/CardActionRow.tsx';
+import { DeleteRecordButton } from '../components/DeleteRecordButton.tsx';
+import { RECORD_QUERY_OPTIONS } from '../components/EditPage.tsx';
+import { InstantText } from '../components/InstantText.tsx';
 import { Page } from '../components/Page.tsx';
-import { InstantText } from '../components/programTime.tsx';
+import { QueryPlaceholder } from '../components/QueryPlaceholder.tsx';
 import { FeedbackStatus, HandledButton } from './FeedbackStatus.tsx';
 
 type FeedbackItem = Schemas['FeedbackItem'];
 
+const PARENT = { label: 'Feedback', path: '/feedback' };
 const TITLES = { Bug: 'Bug report', Suggestion: 'Suggestion', Other: 'Comment' };
 const PLATFORM_NAMES: Record<string, string> = { ios: 'iOS', android: 'Android' };
 
@@ -20,18 +24,21 @@ function buildReplyUrl(email: string, message: string): string {
 }
 
 function FeedbackContent() {
-  const item = useRecordContext<FeedbackItem>();
-  const dataProvider = useDataProvider();
-  const redirect = useRedirect();
+  const query = useShowContext<FeedbackItem>();
+  const item = query.record;
   if (!item) {
-    return null;
+    return (
+      <Page title="Message" parent={PARENT} maxWidth={760}>
+        <QueryPlaceholder query={query} />
+      </Page>
+    );
   }
-  const { id, message, platform, replyEmail } = item;
-
-  async function deleteItem(): Promise<void> {
-    await dataProvider.delete('feedback', { id });
-    redirect('list', 'feedback');
-  }
+  const { message, platform, replyEmail } = item;
+  const deleteButton = (
+    <DeleteRecordButton recordName="message">
+      The message and the rider’s email address are removed for good.
+    </DeleteRecordButton>
+  );
 
   return (
     <Page
@@ -42,7 +49,7 @@ function FeedbackContent() {
           version {item.appVersion}
         </>
       }
-      parent={{ label: 'Feedback', path: '/feedback' }}
+      parent={PARENT}
       maxWidth={760}
     >
       <Card>
@@ -51,14 +58,11 @@ function FeedbackContent() {
           <Typography sx={{ fontSize: 17, whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>
             {message}
           </Typography>
-          <Typography color="textSecondary">
+          <Typography color="textSecondary" sx={{ overflowWrap: 'anywhere' }}>
             {replyEmail ? `Reply to ${replyEmail}` : 'The rider left no email address.'}
           </Typography>
         </Stack>
-        <Stack
-          direction="row"
-          sx={{ flexWrap: 'wrap', gap: 1, px: 3, py: 2, borderTop: 1, borderColor: 'divider' }}
-        >
+        <CardActionRow secondaryActions={deleteButton}>
           {replyEmail && (
             <Button
               href={buildReplyUrl(replyEmail, message)}
@@ -69,17 +73,7 @@ function FeedbackContent() {
             </Button>
           )}
           <HandledButton item={item} variant="outlined" />
-          <Box sx={{ flex: 1 }} />
-          <ConfirmButton
-            label="Delete"
-            color="error"
-            title="Delete this message?"
-            successMessage="Message deleted"
-            onConfirm={deleteItem}
-          >
-            The message and the rider’s email address are removed for good.
-          </ConfirmButton>
-        </Stack>
+        </CardActionRow>
       </Card>
     </Page>
   );
@@ -87,7 +81,7 @@ function FeedbackContent() {
 
 export function FeedbackDetail() {
   return (
-    <ShowBase>
+    <ShowBase queryOptions={RECORD_QUERY_OPTIONS}>
       <FeedbackContent />
     </ShowBase>
   );

@@ -1,19 +1,21 @@
-import { Button, type ButtonProps } from '@mui/material';
+import type { ButtonProps } from '@mui/material';
 
 import { api, type Schemas } from '../api/client.ts';
+import { RowButton } from '../components/RowButton.tsx';
 import { StatusChip } from '../components/StatusChip.tsx';
-import { useAction } from '../components/useAction.ts';
+import { useAction } from '../lib/useAction.ts';
 
 interface ItemProps {
   item: Schemas['FeedbackItem'];
 }
 
+export const FEEDBACK_STATUSES = {
+  new: { label: 'New', tone: 'info' },
+  handled: { label: 'Handled', tone: 'neutral' },
+} as const;
+
 export function FeedbackStatus({ item }: ItemProps) {
-  return item.handledAt ? (
-    <StatusChip label="Handled" tone="neutral" />
-  ) : (
-    <StatusChip label="New" tone="info" />
-  );
+  return <StatusChip {...FEEDBACK_STATUSES[item.handledAt ? 'handled' : 'new']} />;
 }
 
 export function HandledButton({ item, variant }: ItemProps & Pick<ButtonProps, 'variant'>) {
@@ -27,16 +29,13 @@ export function HandledButton({ item, variant }: ItemProps & Pick<ButtonProps, '
   );
 
   return (
-    <Button
+    <RowButton
+      color="secondary"
       variant={variant}
       loading={mark.isPending}
-      sx={{ whiteSpace: 'nowrap' }}
-      onClick={(event) => {
-        event.stopPropagation();
-        mark.mutate();
-      }}
+      onClick={() => mark.mutate()}
     >
       {item.handledAt ? 'Mark as new' : 'Mark handled'}
-    </Button>
+    </RowButton>
   );
 }

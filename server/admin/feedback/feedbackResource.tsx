@@ -1,84 +1,63 @@
 import FeedbackIcon from '@mui/icons-material/ChatOutlined';
-import DownloadIcon from '@mui/icons-material/FileDownloadOutlined';
-import { Box, Button } from '@mui/material';
-import {
-  DataTable,
-  SearchInput,
-  SelectInput,
-  useListContext,
-  type ResourceProps,
-} from 'react-admin';
+import { Box } from '@mui/material';
+import { DataTable, useListContext, type ResourceProps } from 'react-admin';
 
 import type { Schemas } from '../api/client.ts';
+import { ExportButton } from '../components/ExportButton.tsx';
+import { InstantText } from '../components/InstantText.tsx';
+import { createSelectFilter, SEARCH_FILTER } from '../components/listFilters.tsx';
 import { ListPage } from '../components/ListPage.tsx';
-import { InstantText } from '../components/programTime.tsx';
+import { RecordLink } from '../components/RecordLink.tsx';
+import { clampLines } from '../lib/clampLines.ts';
 import { FeedbackDetail } from './FeedbackDetail.tsx';
-import { FeedbackStatus, HandledButton } from './FeedbackStatus.tsx';
+import { FEEDBACK_STATUSES, FeedbackStatus, HandledButton } from './FeedbackStatus.tsx';
 
 const Column = DataTable.Col<Schemas['FeedbackItem']>;
 
-const STATUS_CHOICES = [
-  { id: 'new', name: 'New' },
-  { id: 'handled', name: 'Handled' },
-];
-
-const FILTERS = [
-  <SearchInput key="q" source="q" alwaysOn />,
-  <SelectInput key="status" source="status" choices={STATUS_CHOICES} emptyText="All" alwaysOn />,
-  <SelectInput
-    key="category"
-    source="category"
-    choices={['Bug', 'Suggestion', 'Other']}
-    emptyText="All"
-    alwaysOn
-  />,
-];
-
-const TWO_LINE_CLAMP = {
-  display: '-webkit-box',
-  WebkitBoxOrient: 'vertical',
-  WebkitLineClamp: 2,
-  overflow: 'hidden',
-  overflowWrap: 'anywhere',
+const CATEGORIES = {
+  Bug: { label: 'Bug' },
+  Suggestion: { label: 'Suggestion' },
+  Other: { label: 'Other' },
 };
 
-function ExportButton() {
+const FILTERS = [
+  SEARCH_FILTER,
+  createSelectFilter('status', FEEDBACK_STATUSES),
+  createSelectFilter('category', CATEGORIES),
+];
+
+function FilteredExportButton() {
   const query = new URLSearchParams({ filter: JSON.stringify(useListContext().filterValues) });
-  return (
-    <Button
-      href={`/admin/api/feedback.csv?${query}`}
-      download
-      variant="outlined"
-      startIcon={<DownloadIcon />}
-    >
-      Export CSV
-    </Button>
-  );
+  return <ExportButton url={`/admin/api/feedback.csv?${query}`} />;
 }
 
 function FeedbackList() {
   return (
     <ListPage
       title="Feedback"
-      description="Messages that riders sent from the app."
+      description="Messages that riders sent from the app. Select one to read it or reply."
       sort={{ field: 'receivedAt', order: 'DESC' }}
       filters={FILTERS}
-      actions={<ExportButton />}
+      actions={<FilteredExportButton />}
       empty={{ title: 'No feedback yet', hint: 'Riders can write to you from the app’s More tab.' }}
     >
       <DataTable bulkActionButtons={false} rowClick="show">
-        <Column label="Status" render={(item) => <FeedbackStatus item={item} />} />
         <Column
           label="Message"
-          render={({ message }) => <Box sx={TWO_LINE_CLAMP}>{message}</Box>}
+          render={({ id, message }) => (
+            <Box sx={{ ...clampLines(2), minWidth: 200 }}>
+              <RecordLink path={`${id}/show`}>{message}</RecordLink>
+            </Box>
+          )}
         />
         <Column source="category" />
+        <Column label="Status" render={(item) => <FeedbackStatus item={item} />} />
         <Column
           source="receivedAt"
           label="Received"
           render={({ receivedAt }) => <InstantText instant={receivedAt} />}
         />
-        <Column label="Action" align="right" render={(item) => <HandledButton item={item} />} />
+        <Column label="Actions" align="right" render={(item) => <HandledButton item={item} />} />
       </DataTable>
     </ListPage>
   );

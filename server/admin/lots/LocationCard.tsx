@@ -6,7 +6,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { LOT_FIELD_LABELS, roundDegrees } from '../../src/lots/lotFields.ts';
 import type { Schemas } from '../api/client.ts';
 import { DraggablePin } from './map/DraggablePin.tsx';
-import { type MapPosition, MapView } from './map/MapView.tsx';
+import { MapView, type MapPosition } from './map/MapView.tsx';
 import { PlaceSearch } from './PlaceSearch.tsx';
 
 const MAX_DEGREES = { lat: 90, lng: 180 };
@@ -54,7 +54,8 @@ export function LocationCard() {
       <Box sx={{ px: 2.5, pt: 2.5, pb: 1.5 }}>
         <Typography variant="h2">Location</Typography>
         <Typography variant="body2" color="textSecondary" sx={{ mb: 1 }}>
-          Search or click the map, then drag the pin to the lot’s entrance.
+          Search or click the map, then drag the pin to the lot’s entrance. Where the map shows no
+          streets, type the latitude and longitude.
         </Typography>
         <PlaceSearch onSelect={selectPlace} />
       </Box>

@@ -2,6 +2,7 @@ import { Stack, Typography } from '@mui/material';
 import type { ReactNode } from 'react';
 import { BooleanInput, NumberInput, useInput } from 'react-admin';
 
+import { formatCount } from '../../src/lib/formatNumbers.ts';
 import {
   LOT_FIELD_LABELS,
   LOT_TEXT_MAX_LENGTHS,
@@ -16,7 +17,7 @@ import { YesNoToggle } from './YesNoToggle.tsx';
 function validateSpaces(spaces: number | null): string | undefined {
   const isValid =
     spaces === null || (Number.isInteger(spaces) && spaces >= 0 && spaces <= MAX_SPACES);
-  return isValid ? undefined : `Use a whole number from 0 to ${MAX_SPACES.toLocaleString('en-US')}`;
+  return isValid ? undefined : `Use a whole number from 0 to ${formatCount(MAX_SPACES)}`;
 }
 
 function getTextProps(source: 'name' | 'intersection' | 'bikeNotes' | 'notes') {

@@ -1,35 +1,27 @@
-import DownloadIcon from '@mui/icons-material/FileDownloadOutlined';
 import UploadIcon from '@mui/icons-material/FileUploadOutlined';
 import { Button, Typography } from '@mui/material';
-import { DataTable, SearchInput, SelectInput } from 'react-admin';
+import { DataTable } from 'react-admin';
 import { Link } from 'react-router-dom';
 
 import type { Schemas } from '../api/client.ts';
+import { ExportButton } from '../components/ExportButton.tsx';
+import { createSelectFilter, SEARCH_FILTER } from '../components/listFilters.tsx';
 import { ListPage } from '../components/ListPage.tsx';
+import { RecordLink } from '../components/RecordLink.tsx';
+import { StatusChip } from '../components/StatusChip.tsx';
 import { TwoLineText } from '../components/TwoLineText.tsx';
-import { formatClosureDates } from './closures/formatClosureDates.ts';
+import { formatDateRange } from '../lib/formats.ts';
 import { LotOverviewMap } from './LotOverviewMap.tsx';
-import { LotStatusChip, STATUS_CHOICES } from './lotStatus.tsx';
+import { LOT_STATUSES } from './lotStatuses.ts';
 import { LotValueText } from './LotValueText.tsx';
 
 type Lot = Schemas['AdminLot'];
 
-const FILTERS = [
-  <SearchInput key="q" source="q" placeholder="Name or street" alwaysOn />,
-  <SelectInput
-    key="status"
-    source="status"
-    choices={[...STATUS_CHOICES]}
-    emptyText="Any status"
-    alwaysOn
-  />,
-];
+const FILTERS = [SEARCH_FILTER, createSelectFilter('status', LOT_STATUSES)];
 
 const FILE_ACTIONS = (
   <>
-    <Button href="/admin/api/lot-export" download variant="outlined" startIcon={<DownloadIcon />}>
-      Export
-    </Button>
+    <ExportButton url="/admin/api/lot-export" />
     <Button component={Link} to="/lots/import" variant="outlined" startIcon={<UploadIcon />}>
       Import
     </Button>
@@ -39,11 +31,11 @@ const FILE_ACTIONS = (
 function StatusCell({ status, closure }: Lot) {
   return (
     <>
-      <LotStatusChip status={status} />
+      <StatusChip {...LOT_STATUSES[status]} />
       {closure && status !== 'inactive' && (
         <Typography variant="body2" color="textSecondary" noWrap sx={{ mt: 0.5 }}>
           {status === 'open' && 'Closes '}
-          {formatClosureDates(closure)}
+          {formatDateRange(closure.startDate, closure.endDate)}
         </Typography>
       )}
     </>
@@ -54,11 +46,11 @@ export function LotList() {
   return (
     <ListPage
       title="Lots"
-      description="The Park and Ride lots that riders find in the app."
+      description="The Park and Ride lots that riders find in the app. Select one to edit or close it."
       sort={{ field: 'name', order: 'ASC' }}
       filters={FILTERS}
       actions={FILE_ACTIONS}
-      createLabel="Add lot"
+      createLabel="Add a lot"
       summary={<LotOverviewMap />}
       empty={{ title: 'No lots yet', hint: 'Add a lot, or import your inventory from a file.' }}
     >
@@ -66,7 +58,12 @@ export function LotList() {
         <DataTable.Col<Lot>
           source="name"
           label="Lot"
-          render={(lot) => <TwoLineText title={lot.name} detail={lot.intersection} />}
+          render={(lot) => (
+            <TwoLineText
+              title={<RecordLink path={encodeURIComponent(lot.id)}>{lot.name}</RecordLink>}
+              detail={lot.intersection}
+            />
+          )}
         />
         <DataTable.Col<Lot>
           source="spaces"

@@ -5,7 +5,8 @@ import { useListContext } from 'react-admin';
 import { useNavigate } from 'react-router-dom';
 
 import { api, getData } from '../api/client.ts';
-import { getStatusColor, STATUS_CHOICES } from './lotStatus.tsx';
+import { getToneColor } from '../components/StatusChip.tsx';
+import { LOT_STATUSES } from './lotStatuses.ts';
 import { LotDots } from './map/LotDots.tsx';
 import { MapView } from './map/MapView.tsx';
 
@@ -31,14 +32,14 @@ export function LotOverviewMap() {
         {lots && <LotDots lots={lots} onSelect={openLot} />}
       </MapView>
       <Stack direction="row" sx={{ gap: 2.5, px: 2, py: 1.25, flexWrap: 'wrap' }}>
-        {STATUS_CHOICES.map(({ id, name }) => (
+        {Object.entries(LOT_STATUSES).map(([id, { label, tone }]) => (
           <Stack key={id} direction="row" sx={{ alignItems: 'center', gap: 0.75 }}>
             <Box
-              sx={{ width: 10, height: 10, borderRadius: 1, bgcolor: getStatusColor(id, palette) }}
+              sx={{ width: 10, height: 10, borderRadius: 1, bgcolor: getToneColor(tone, palette) }}
             />
             <Typography variant="body2">
               <strong>{lots?.filter((lot) => lot.status === id).length}</strong>{' '}
-              {name.toLowerCase()}
+              {label.toLowerCase()}
             </Typography>
           </Stack>
         ))}

@@ -3,8 +3,9 @@ import { useRecordContext, type ResourceProps } from 'react-admin';
 import { Route } from 'react-router-dom';
 
 import type { Schemas } from '../api/client.ts';
+import { CreatePage } from '../components/CreatePage.tsx';
 import { DeleteRecordButton } from '../components/DeleteRecordButton.tsx';
-import { CreatePage, EditPage } from '../components/RecordForm.tsx';
+import { EditPage } from '../components/EditPage.tsx';
 import { ClosuresCard } from './closures/ClosuresCard.tsx';
 import { LotImportPage } from './import/LotImportPage.tsx';
 import { LotForm } from './LotForm.tsx';
@@ -16,7 +17,7 @@ const PARENT = { label: 'Lots', path: '/lots' };
 
 function LotCreate() {
   return (
-    <CreatePage title="Add lot" parent={PARENT}>
+    <CreatePage title="Add a lot" parent={PARENT}>
       <LotForm />
     </CreatePage>
   );
@@ -29,8 +30,7 @@ function DeleteLotButton() {
   }
   return (
     <DeleteRecordButton recordName="lot">
-      Riders already can’t see it. Deleting also erases its details and closures, and can’t be
-      undone.
+      It is already hidden from riders. Its details and closures are erased and cannot be restored.
     </DeleteRecordButton>
   );
 }

@@ -8,7 +8,7 @@ import { isWebAddress } from '../../src/news/fields.ts';
 import { NotificationPreview } from '../alerts/NotificationPreview.tsx';
 import type { Schemas } from '../api/client.ts';
 import { PreviewSection } from '../components/PreviewSection.tsx';
-import { formatCalendarDate } from '../components/programTime.tsx';
+import { formatDateWithWeekday } from '../lib/formats.ts';
 
 const ROW_STYLE = { alignItems: 'center', gap: 1, px: 1.5, py: 1.25, borderRadius: 1 };
 
@@ -41,7 +41,7 @@ export function PostPreview() {
             {eventDate && (
               <Stack direction="row" sx={{ ...ROW_STYLE, bgcolor: 'action.hover' }}>
                 <EventIcon color="secondary" fontSize="small" />
-                <Typography sx={{ fontWeight: 600 }}>{formatCalendarDate(eventDate)}</Typography>
+                <Typography sx={{ fontWeight: 600 }}>{formatDateWithWeekday(eventDate)}</Typography>
               </Stack>
             )}
             {paragraphs.map((paragraph, index) => (

@@ -2,9 +2,9 @@ import { Alert } from '@mui/material';
 import { BooleanInput, RadioButtonGroupInput, required, useRecordContext } from 'react-admin';
 
 import type { NewsStatus } from '../../src/news/fields.ts';
-import { useRecipientPhrase } from '../alerts/subscribers.ts';
+import { useRecipientPhrase } from '../alerts/useRecipientPhrase.ts';
 import type { Schemas } from '../api/client.ts';
-import { InstantInput } from '../components/programTime.tsx';
+import { InstantInput } from '../components/InstantInput.tsx';
 
 type Post = Schemas['AdminNewsPost'];
 

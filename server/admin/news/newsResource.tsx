@@ -1,37 +1,31 @@
 import NewspaperIcon from '@mui/icons-material/NewspaperOutlined';
-import { DataTable, SearchInput, SelectInput, type ResourceProps } from 'react-admin';
+import { DataTable, type ResourceProps } from 'react-admin';
 
-import { NEWS_STATUSES, type NewsStatus } from '../../src/news/fields.ts';
+import type { NewsStatus } from '../../src/news/fields.ts';
 import { SendAlertButton } from '../alerts/SendAlertButton.tsx';
 import type { Schemas } from '../api/client.ts';
+import { CreatePage } from '../components/CreatePage.tsx';
+import { EditPage } from '../components/EditPage.tsx';
+import { InstantText } from '../components/InstantText.tsx';
+import { createSelectFilter, SEARCH_FILTER } from '../components/listFilters.tsx';
 import { ListPage } from '../components/ListPage.tsx';
-import { InstantText } from '../components/programTime.tsx';
-import { CreatePage, EditPage } from '../components/RecordForm.tsx';
-import { StatusChip, type Tone } from '../components/StatusChip.tsx';
+import { RecordLink } from '../components/RecordLink.tsx';
+import { StatusChip, type StatusLabel } from '../components/StatusChip.tsx';
 import { TwoLineText } from '../components/TwoLineText.tsx';
-import { useNewRecordId } from '../components/useNewRecordId.ts';
+import { useNewRecordId } from '../lib/useNewRecordId.ts';
 import { PostForm } from './PostForm.tsx';
 
 type Post = Schemas['AdminNewsPost'];
 
 const PARENT = { label: 'News', path: '/news' };
 
-const STATUS_CHIPS: Record<NewsStatus, { label: string; tone: Tone }> = {
+const STATUS_CHIPS: Record<NewsStatus, StatusLabel> = {
   draft: { label: 'Draft', tone: 'neutral' },
   scheduled: { label: 'Scheduled', tone: 'info' },
   published: { label: 'Published', tone: 'success' },
 };
 
-const FILTERS = [
-  <SearchInput key="q" source="q" alwaysOn />,
-  <SelectInput
-    key="status"
-    source="status"
-    choices={NEWS_STATUSES.map((id) => ({ id, name: STATUS_CHIPS[id].label }))}
-    emptyText="All posts"
-    alwaysOn
-  />,
-];
+const FILTERS = [SEARCH_FILTER, createSelectFilter('status', STATUS_CHIPS)];
 
 function PostList() {
   return (
@@ -47,7 +41,9 @@ function PostList() {
         <DataTable.Col<Post>
           source="title"
           label="Post"
-          render={({ title, summary }) => <TwoLineText title={title} detail={summary} />}
+          render={({ id, title, summary }) => (
+            <TwoLineText title={<RecordLink path={id}>{title}</RecordLink>} detail={summary} />
+          )}
         />
         <DataTable.Col source="category" />
         <DataTable.Col<Post>

@@ -2,7 +2,8 @@ import InfoIcon from '@mui/icons-material/InfoOutlined';
 import { TextInput, type ResourceProps } from 'react-admin';
 
 import { CountedTextInput } from '../components/CountedTextInput.tsx';
-import { EditPage, RecordForm } from '../components/RecordForm.tsx';
+import { EditPage } from '../components/EditPage.tsx';
+import { RecordForm } from '../components/RecordForm.tsx';
 
 function ProgramEdit() {
   return (
@@ -16,9 +17,9 @@ function ProgramEdit() {
       <RecordForm>
         <CountedTextInput source="name" label="Program name" limit={100} />
         <CountedTextInput source="description" limit={2000} multiline minRows={4} />
-        <TextInput source="phone" type="tel" />
-        <TextInput source="email" type="email" />
-        <TextInput source="website" type="url" />
+        <TextInput source="phone" type="tel" helperText="Optional" />
+        <TextInput source="email" type="email" helperText="Optional" />
+        <TextInput source="website" type="url" helperText="Optional" />
       </RecordForm>
     </EditPage>
   );

@@ -6,7 +6,7 @@ export function CautionAlert({ cautions }: { cautions: string[] }) {
   }
   return (
     <Alert severity="warning">
-      <Stack sx={{ gap: 0.75, overflowWrap: 'anywhere' }}>
+      <Stack sx={{ gap: 0.75 }}>
         {cautions.map((caution) => (
           <div key={caution}>{caution}</div>
         ))}

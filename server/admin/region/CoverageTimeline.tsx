@@ -3,8 +3,8 @@ import { Link as RouterLink } from 'react-router-dom';
 import { Temporal } from 'temporal-polyfill';
 
 import type { Schemas } from '../api/client.ts';
+import { formatDateRange } from '../lib/formats.ts';
 import { FILE_KINDS, getReportPath } from './fileKinds.ts';
-import { formatDateRange } from './formats.ts';
 
 type Period = Schemas['CoveragePeriod'];
 

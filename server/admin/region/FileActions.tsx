@@ -3,11 +3,11 @@ import { useNavigate } from 'react-router-dom';
 
 import { api } from '../api/client.ts';
 import { ConfirmButton } from '../components/ConfirmButton.tsx';
-import { useProgramTime } from '../components/programTime.tsx';
+import { formatDateRange } from '../lib/formats.ts';
+import { useProgramTime } from '../lib/useProgramTime.ts';
 import { CautionAlert } from './CautionAlert.tsx';
 import { CoverageTimeline } from './CoverageTimeline.tsx';
 import { FILE_KINDS, getKindPath, type RegionFileDetail } from './fileKinds.ts';
-import { formatDateRange } from './formats.ts';
 
 function describeActivation({ schedule, alternative }: RegionFileDetail): string {
   if (schedule) {
@@ -62,7 +62,7 @@ export function FileActions({ file, cautions }: { file: RegionFileDetail; cautio
         label="Delete"
         color="error"
         title="Delete this file?"
-        successMessage="File deleted"
+        successMessage="Deleted"
         onConfirm={deleteFile}
       >
         It is not in use, so nothing changes for riders. To get it back, you must upload it again.

@@ -4,19 +4,19 @@ import { useParams } from 'react-router-dom';
 
 import { api, getData } from '../api/client.ts';
 import { Page } from '../components/Page.tsx';
-import { useProgramTime } from '../components/programTime.tsx';
+import { QueryPlaceholder } from '../components/QueryPlaceholder.tsx';
+import { formatFileSize } from '../lib/formats.ts';
+import { useProgramTime } from '../lib/useProgramTime.ts';
 import { CautionAlert } from './CautionAlert.tsx';
 import { FileActions } from './FileActions.tsx';
 import { FILE_KINDS, getKindPath, type RegionFileDetail } from './fileKinds.ts';
 import { FileStatusChip } from './FileStatusChip.tsx';
-import { formatFileSize } from './formats.ts';
 import { listCautions } from './listCautions.ts';
-import { QueryPlaceholder } from './QueryPlaceholder.tsx';
 import { ContentsSection, CoverageSection, WarningsSection } from './ReportSections.tsx';
 
 function FileReport({ file }: { file: RegionFileDetail }) {
-  const { timeZone, getNow, formatInstant } = useProgramTime();
-  const cautions = listCautions(file, getNow().toPlainDate().toString(), timeZone);
+  const { timeZone, today, formatInstant } = useProgramTime();
+  const cautions = listCautions(file, today, timeZone);
 
   return (
     <Page

@@ -1,20 +1,19 @@
 import type { Schemas } from '../api/client.ts';
-import { useProgramTime } from '../components/programTime.tsx';
-import { StatusChip, type Tone } from '../components/StatusChip.tsx';
+import { StatusChip, type StatusLabel } from '../components/StatusChip.tsx';
+import { formatDate } from '../lib/formats.ts';
+import { useProgramTime } from '../lib/useProgramTime.ts';
 import type { RegionFile } from './fileKinds.ts';
-import { formatDate } from './formats.ts';
 
 type Coverage = Schemas['CoveragePeriod'][];
-type Status = { label: string; tone: Tone };
 
-const STATUSES: Record<RegionFile['status'], Status> = {
+const STATUSES: Record<RegionFile['status'], StatusLabel> = {
   new: { label: 'Not activated', tone: 'warning' },
   active: { label: 'In use', tone: 'success' },
   replaced: { label: 'Replaced', tone: 'neutral' },
   rolledBack: { label: 'Rolled back', tone: 'neutral' },
 };
 
-function getStatus(file: RegionFile, coverage: Coverage, today: string): Status {
+function getStatus(file: RegionFile, coverage: Coverage, today: string): StatusLabel {
   if (file.status !== 'active' || !file.schedule) {
     return STATUSES[file.status];
   }
@@ -31,6 +30,6 @@ function getStatus(file: RegionFile, coverage: Coverage, today: string): Status 
 }
 
 export function FileStatusChip({ file, coverage }: { file: RegionFile; coverage: Coverage }) {
-  const today = useProgramTime().getNow().toPlainDate().toString();
+  const { today } = useProgramTime();
   return <StatusChip {...getStatus(file, coverage, today)} />;
 }

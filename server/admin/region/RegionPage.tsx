@@ -4,9 +4,9 @@ import { Link, useSearchParams } from 'react-router-dom';
 
 import { api, getData, type Schemas } from '../api/client.ts';
 import { Page } from '../components/Page.tsx';
+import { QueryPlaceholder } from '../components/QueryPlaceholder.tsx';
 import { CoverageTimeline } from './CoverageTimeline.tsx';
-import { FILE_KINDS, type FileKind, getKindPath } from './fileKinds.ts';
-import { QueryPlaceholder } from './QueryPlaceholder.tsx';
+import { FILE_KINDS, getKindPath, type FileKind } from './fileKinds.ts';
 import { UploadCard } from './UploadCard.tsx';
 import { VersionTable } from './VersionTable.tsx';
 
@@ -51,12 +51,7 @@ export function RegionPage() {
       title="Schedules and maps"
       description="The files behind trip planning and place search. Earlier versions are kept, so you can always go back."
     >
-      <Tabs
-        value={selectedKind}
-        textColor="secondary"
-        indicatorColor="secondary"
-        sx={{ mb: 2, borderBottom: 1, borderColor: 'divider' }}
-      >
+      <Tabs value={selectedKind} sx={{ mb: 2, borderBottom: 1, borderColor: 'divider' }}>
         {KINDS.map((kind) => (
           <Tab
             key={kind}

@@ -3,9 +3,10 @@ import InfoIcon from '@mui/icons-material/InfoOutlined';
 import { Box, Card, Stack, Typography } from '@mui/material';
 import type { ReactNode } from 'react';
 
+import { formatCount } from '../../src/lib/formatNumbers.ts';
+import { formatDateRange } from '../lib/formats.ts';
 import { CoverageTimeline } from './CoverageTimeline.tsx';
 import { COUNT_LABELS, type RegionFileDetail } from './fileKinds.ts';
-import { formatDateRange } from './formats.ts';
 
 function Section({ title, children }: { title: string; children: ReactNode }) {
   return (
@@ -51,11 +52,11 @@ export function ContentsSection({ file }: { file: RegionFileDetail }) {
               {COUNT_LABELS[name]}
             </Typography>
             <Typography component="dd" sx={{ fontSize: 24, fontWeight: 800 }}>
-              {count.toLocaleString('en-US')}
+              {formatCount(count)}
             </Typography>
             {currentCounts && (
               <Typography component="dd" variant="body2" color="textSecondary">
-                {currentCounts[index].count.toLocaleString('en-US')} in the current file
+                {formatCount(currentCounts[index].count)} in the current file
               </Typography>
             )}
           </Box>

@@ -1,12 +1,14 @@
 import ChevronRightIcon from '@mui/icons-material/ChevronRight';
-import { Link, Table, TableBody, TableCell, TableHead, TableRow, Typography } from '@mui/material';
-import { Link as RouterLink, useNavigate } from 'react-router-dom';
+import { Table, TableBody, TableCell, TableHead, TableRow, Typography } from '@mui/material';
+import { useNavigate } from 'react-router-dom';
 
+import { formatCount } from '../../src/lib/formatNumbers.ts';
 import type { Schemas } from '../api/client.ts';
-import { InstantText } from '../components/programTime.tsx';
+import { InstantText } from '../components/InstantText.tsx';
+import { RecordLink } from '../components/RecordLink.tsx';
+import { formatDateRange, formatFileSize } from '../lib/formats.ts';
 import { COUNT_LABELS, getReportPath, type RegionFile } from './fileKinds.ts';
 import { FileStatusChip } from './FileStatusChip.tsx';
-import { formatDateRange, formatFileSize } from './formats.ts';
 
 interface VersionTableProps {
   files: RegionFile[];
@@ -16,7 +18,7 @@ interface VersionTableProps {
 function describeContents({ schedule, counts: [{ name, count }] }: RegionFile): string {
   return schedule
     ? formatDateRange(schedule.firstServiceDate, schedule.lastServiceDate)
-    : `${COUNT_LABELS[name]}: ${count.toLocaleString('en-US')}`;
+    : `${COUNT_LABELS[name]}: ${formatCount(count)}`;
 }
 
 export function VersionTable({ files, coverage }: VersionTableProps) {
@@ -40,16 +42,9 @@ export function VersionTable({ files, coverage }: VersionTableProps) {
             sx={{ cursor: 'pointer' }}
           >
             <TableCell sx={{ minWidth: 180, overflowWrap: 'anywhere' }}>
-              <Link
-                component={RouterLink}
-                to={getReportPath(file)}
-                onClick={(event) => event.stopPropagation()}
-                color="textPrimary"
-                underline="hover"
-                sx={{ fontWeight: 700 }}
-              >
-                {file.fileName}
-              </Link>
+              <strong>
+                <RecordLink path={getReportPath(file)}>{file.fileName}</RecordLink>
+              </strong>
               <Typography variant="body2" color="textSecondary">
                 {formatFileSize(file.byteCount)}
               </Typography>

@@ -1,6 +1,6 @@
 import type { Schemas } from '../api/client.ts';
+import { formatDate, formatDateRange } from '../lib/formats.ts';
 import type { RegionFileDetail } from './fileKinds.ts';
-import { formatDate, formatDateRange } from './formats.ts';
 
 /** A replacement with less than this share of the current records is probably a partial export. */
 const MIN_EXPECTED_SHARE = 0.5;

@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
-import { useLogoutIfAccessDenied, useNotify, useRefresh } from 'react-admin';
+import { useNotify, useRefresh } from 'react-admin';
 import { useNavigate } from 'react-router-dom';
 
-import { type FileKind, getReportPath } from './fileKinds.ts';
-import { formatFileSize } from './formats.ts';
+import { formatFileSize } from '../lib/formats.ts';
+import { getReportPath, type FileKind } from './fileKinds.ts';
 import { uploadFile } from './uploadFile.ts';
 
 /** Uploads a file and then opens its report, unless the user has left the page. */
@@ -12,7 +12,6 @@ export function useFileUpload(kind: FileKind, maxFileBytes: number) {
   const navigate = useNavigate();
   const notify = useNotify();
   const refresh = useRefresh();
-  const signOutIfExpired = useLogoutIfAccessDenied();
   const [sentFraction, setSentFraction] = useState(0);
   const controller = useRef<AbortController>(undefined);
 
@@ -28,10 +27,11 @@ export function useFileUpload(kind: FileKind, maxFileBytes: number) {
       return uploadFile(kind, file, { onProgress: setSentFraction, signal });
     },
     onSuccess: ({ isNew }) => {
-      notify(isNew ? 'File checked and saved' : 'This file was already uploaded', { type: 'info' });
+      if (!isNew) {
+        notify('This file was already added', { type: 'info' });
+      }
       refresh();
     },
-    onError: (error) => signOutIfExpired(error),
   });
 
   return {

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { AppBar, Layout, Logout, Menu, UserMenu, useUserMenu } from 'react-admin';
 import { Link } from 'react-router-dom';
 
+import { ExpiredSessionDialog } from './ExpiredSessionDialog.tsx';
 import { Logo } from './Logo.tsx';
 import { SessionProvider } from './session.tsx';
 
@@ -47,6 +48,7 @@ export function AdminLayout({ children }: { children: ReactNode }) {
       <Layout appBar={AdminAppBar} menu={AdminMenu}>
         {children}
       </Layout>
+      <ExpiredSessionDialog />
     </SessionProvider>
   );
 }

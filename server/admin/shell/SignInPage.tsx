@@ -1,12 +1,11 @@
-import { Alert, Box, Button, Card, Stack, Typography } from '@mui/material';
-import { useMutation } from '@tanstack/react-query';
-import { Form, PasswordInput, required, TextInput, useLogin } from 'react-admin';
+import { Box, Card, Typography } from '@mui/material';
+import { useLogin } from 'react-admin';
 
 import { Logo } from './Logo.tsx';
+import { SignInForm } from './SignInForm.tsx';
 
 export function SignInPage() {
   const login = useLogin();
-  const signIn = useMutation({ mutationFn: (credentials: object) => login(credentials) });
 
   return (
     <Box
@@ -27,30 +26,10 @@ export function SignInPage() {
         <Typography color="textSecondary" sx={{ mt: 0.5, mb: 2 }}>
           Keep lots, news and alerts up to date for riders.
         </Typography>
-        <Form onSubmit={(credentials: object) => signIn.mutate(credentials)} noValidate>
-          <TextInput
-            source="email"
-            type="email"
-            autoComplete="username"
-            validate={required()}
-            autoFocus
-          />
-          <PasswordInput source="password" autoComplete="current-password" validate={required()} />
-          <Stack sx={{ gap: 2 }}>
-            {signIn.error && <Alert severity="error">{signIn.error.message}</Alert>}
-            <Button
-              type="submit"
-              variant="contained"
-              loading={signIn.isPending}
-              sx={{ height: 50 }}
-            >
-              Sign in
-            </Button>
-            <Typography variant="body2" color="textSecondary" align="center">
-              Forgot your password? An administrator can reset it.
-            </Typography>
-          </Stack>
-        </Form>
+        <SignInForm onSignIn={login} />
+        <Typography variant="body2" color="textSecondary" align="center" sx={{ mt: 2 }}>
+          Forgot your password? An administrator can reset it.
+        </Typography>
       </Card>
     </Box>
   );

@@ -5,8 +5,7 @@ const MESSAGES: Record<string, string> = {
   'ra.auth.logout': 'Sign out',
   'ra.notification.created': 'Saved',
   'ra.notification.updated': 'Saved',
-  'ra.notification.deleted': 'Deleted',
-  'ra.notification.item_doesnt_exist': 'This record no longer exists.',
+  'ra.message.unsaved_changes': 'Your changes are not saved. Leave this page and lose them?',
   'ra.message.invalid_form': 'Correct the marked fields, then save again.',
 };
 

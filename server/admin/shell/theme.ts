@@ -1,4 +1,5 @@
 import { alpha, createTheme, type Theme } from '@mui/material';
+import type { MouseEvent } from 'react';
 
 const TOKENS = {
   light: {
@@ -12,8 +13,9 @@ const TOKENS = {
     text: '#111827',
     mutedText: '#5B6472',
     border: '#E5E7EB',
-    success: '#15803D',
+    success: '#166534',
     warning: '#92400E',
+    warningTint: '#FEF3C7',
     error: '#C81E1E',
   },
   dark: {
@@ -29,6 +31,7 @@ const TOKENS = {
     border: '#2E3B52',
     success: '#34D399',
     warning: '#FBBF24',
+    warningTint: '#451A03',
     error: '#F87171',
   },
 };
@@ -36,6 +39,14 @@ const TOKENS = {
 const INPUT_DEFAULTS = {
   defaultProps: { variant: 'outlined', margin: 'dense', size: 'small', fullWidth: true },
 } as const;
+
+/** The second click of a double click would repeat an action, or press the next step's button. */
+function ignoreRepeatedClick(event: MouseEvent): void {
+  if (event.detail > 1) {
+    event.preventDefault();
+    event.stopPropagation();
+  }
+}
 
 function createAdminTheme(mode: 'light' | 'dark'): Theme {
   const tokens = TOKENS[mode];
@@ -74,16 +85,40 @@ function createAdminTheme(mode: 'light' | 'dark'): Theme {
         defaultProps: { elevation: 0 },
         styleOverrides: { root: { border, borderRadius: 16 } },
       },
+      MuiButtonBase: {
+        defaultProps: { disableRipple: true },
+        styleOverrides: {
+          root: {
+            '&:active': { opacity: 0.8 },
+            '&.Mui-focusVisible': { outline: `2px solid ${tokens.accent}`, outlineOffset: 1 },
+          },
+        },
+      },
       MuiButton: {
-        defaultProps: { disableElevation: true },
-        styleOverrides: { root: { minHeight: 40, paddingInline: 16, fontSize: 14 } },
+        defaultProps: { disableElevation: true, onClickCapture: ignoreRepeatedClick },
+        styleOverrides: {
+          root: { minHeight: 40, paddingInline: 16, fontSize: 14, whiteSpace: 'nowrap' },
+        },
       },
       MuiFormHelperText: { styleOverrides: { root: { marginBottom: 6 } } },
       MuiAlert: {
         styleOverrides: {
+          root: { overflowWrap: 'anywhere', '&:has(.MuiAlert-action)': { alignItems: 'center' } },
+          action: { flex: 'none', paddingTop: 0 },
           standard: ({ ownerState: { severity = 'success' }, theme }) => ({
-            backgroundColor: alpha(theme.palette[severity].main, 0.1),
+            backgroundColor:
+              severity === 'warning'
+                ? tokens.warningTint
+                : alpha(theme.palette[severity].main, 0.1),
           }),
+        },
+      },
+      MuiDialogActions: { styleOverrides: { root: { padding: '8px 24px 20px' } } },
+      MuiTabs: {
+        defaultProps: {
+          textColor: 'secondary',
+          indicatorColor: 'secondary',
+          variant: 'scrollable',
         },
       },
       MuiChip: { styleOverrides: { root: { fontWeight: 600 } } },
@@ -110,7 +145,11 @@ function createAdminTheme(mode: 'light' | 'dark'): Theme {
         styleOverrides: {
           root: {
             minWidth: 0,
-            '& .RaLayout-content': { minWidth: 0, padding: '28px 28px 48px', background: 'none' },
+            '& .RaLayout-content': {
+              minWidth: 0,
+              padding: '28px clamp(16px, 3vw, 28px) 48px',
+              background: 'none',
+            },
           },
         },
       },
@@ -126,7 +165,6 @@ function createAdminTheme(mode: 'light' | 'dark'): Theme {
           },
         },
       },
-      RaToolbar: { styleOverrides: { root: { background: tokens.card, borderTop: border } } },
     },
   });
 }

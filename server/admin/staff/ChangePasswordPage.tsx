@@ -3,7 +3,7 @@ import { Form, PasswordInput, required, useRedirect } from 'react-admin';
 
 import { postToAuth } from '../api/authProvider.ts';
 import { Page } from '../components/Page.tsx';
-import { useAction } from '../components/useAction.ts';
+import { useAction } from '../lib/useAction.ts';
 import { NEW_PASSWORD_PROPS } from './passwordRules.ts';
 
 export function ChangePasswordPage() {

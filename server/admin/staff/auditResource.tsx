@@ -1,9 +1,10 @@
 import HistoryIcon from '@mui/icons-material/History';
-import { DataTable, SearchInput, type ResourceProps } from 'react-admin';
+import { DataTable, type ResourceProps } from 'react-admin';
 
 import type { Schemas } from '../api/client.ts';
+import { InstantText } from '../components/InstantText.tsx';
+import { SEARCH_FILTER } from '../components/listFilters.tsx';
 import { ListPage } from '../components/ListPage.tsx';
-import { InstantText } from '../components/programTime.tsx';
 
 function AuditList() {
   return (
@@ -11,7 +12,7 @@ function AuditList() {
       title="Audit log"
       description="Every change that staff have made, newest first."
       sort={{ field: 'occurredAt', order: 'DESC' }}
-      filters={[<SearchInput key="q" source="q" alwaysOn />]}
+      filters={[SEARCH_FILTER]}
       empty={{ title: 'No changes yet', hint: 'Changes appear here as staff make them.' }}
     >
       <DataTable bulkActionButtons={false} rowClick={false}>
@@ -21,7 +22,12 @@ function AuditList() {
           render={({ occurredAt }) => <InstantText instant={occurredAt} />}
         />
         <DataTable.Col source="staffName" label="Who" />
-        <DataTable.Col source="summary" label="What" disableSort />
+        <DataTable.Col
+          source="summary"
+          label="What"
+          sx={{ minWidth: 240, overflowWrap: 'anywhere' }}
+          disableSort
+        />
       </DataTable>
     </ListPage>
   );

@@ -1,24 +1,23 @@
 import PeopleIcon from '@mui/icons-material/PeopleOutlined';
-import { Button, Card, Typography } from '@mui/material';
 import {
   BooleanInput,
   DataTable,
   email,
-  Form,
   PasswordInput,
   RadioButtonGroupInput,
   required,
   TextInput,
-  useGetRecordId,
   type ResourceProps,
 } from 'react-admin';
-import type { FieldValues } from 'react-hook-form';
 
-import { api, type Schemas } from '../api/client.ts';
+import type { Schemas } from '../api/client.ts';
+import { CreatePage } from '../components/CreatePage.tsx';
+import { EditPage } from '../components/EditPage.tsx';
 import { ListPage } from '../components/ListPage.tsx';
-import { CreatePage, EditPage, RecordForm } from '../components/RecordForm.tsx';
+import { RecordForm } from '../components/RecordForm.tsx';
+import { RecordLink } from '../components/RecordLink.tsx';
 import { StatusChip } from '../components/StatusChip.tsx';
-import { useAction } from '../components/useAction.ts';
+import { PasswordResetCard } from './PasswordResetCard.tsx';
 import { NEW_PASSWORD_PROPS } from './passwordRules.ts';
 
 type StaffMember = Schemas['StaffMember'];
@@ -34,13 +33,20 @@ function StaffList() {
   return (
     <ListPage
       title="Staff"
-      description="The people who can sign in to this tool."
+      description="The people who can sign in to this tool. Select one to change their role or password."
       sort={{ field: 'name', order: 'ASC' }}
-      createLabel="Add staff member"
+      createLabel="Add a staff member"
       empty={{ title: 'No staff yet', hint: 'Add a colleague so that they can sign in.' }}
     >
       <DataTable bulkActionButtons={false}>
-        <DataTable.Col source="name" />
+        <DataTable.Col<StaffMember>
+          source="name"
+          render={({ id, name }) => (
+            <strong>
+              <RecordLink path={id}>{name}</RecordLink>
+            </strong>
+          )}
+        />
         <DataTable.Col source="email" />
         <DataTable.Col<StaffMember> source="role" render={({ role }) => ROLE_NAMES[role]} />
         <DataTable.Col<StaffMember>
@@ -60,7 +66,7 @@ function StaffList() {
 function StaffCreate() {
   return (
     <CreatePage
-      title="Add staff member"
+      title="Add a staff member"
       description="Give them the password yourself. They can change it after signing in."
       parent={PARENT}
       maxWidth={640}
@@ -80,30 +86,6 @@ function StaffCreate() {
   );
 }
 
-function PasswordReset() {
-  const id = String(useGetRecordId());
-  const reset = useAction(
-    (password: string) =>
-      api.POST('/admin/api/staff/{id}/password', { params: { path: { id } }, body: { password } }),
-    'Password reset',
-  );
-
-  return (
-    <Card sx={{ mt: 3, p: 3 }}>
-      <Typography variant="h2">Reset password</Typography>
-      <Typography color="textSecondary" sx={{ mb: 1 }}>
-        This signs them out everywhere. Give them the new password yourself.
-      </Typography>
-      <Form record={{}} onSubmit={({ password }: FieldValues) => reset.mutate(password)} noValidate>
-        <PasswordInput source="password" label="New password" {...NEW_PASSWORD_PROPS} />
-        <Button type="submit" variant="outlined" loading={reset.isPending} sx={{ mt: 1 }}>
-          Reset password
-        </Button>
-      </Form>
-    </Card>
-  );
-}
-
 function StaffEdit() {
   return (
     <EditPage<StaffMember> getTitle={(member) => member.name} parent={PARENT} maxWidth={640}>
@@ -117,7 +99,7 @@ function StaffEdit() {
           helperText="A disabled member cannot sign in."
         />
       </RecordForm>
-      <PasswordReset />
+      <PasswordResetCard />
     </EditPage>
   );
 }

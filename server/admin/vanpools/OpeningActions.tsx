@@ -4,7 +4,7 @@ import { Temporal } from 'temporal-polyfill';
 import { SendAlertButton } from '../alerts/SendAlertButton.tsx';
 import { api, type Schemas } from '../api/client.ts';
 import { ConfirmButton } from '../components/ConfirmButton.tsx';
-import { useProgramTime } from '../components/programTime.tsx';
+import { useProgramTime } from '../lib/useProgramTime.ts';
 
 type Opening = Schemas['AdminVanpoolOpening'];
 
@@ -16,10 +16,10 @@ export function getListingEnd(start: Temporal.ZonedDateTime): string {
 }
 
 export function OpeningActions({ opening }: { opening: Opening }) {
-  const { timeZone, getNow, formatInstant } = useProgramTime();
+  const { timeZone, now, formatInstant } = useProgramTime();
   const { id, status, expiresAt } = opening;
   const extendedExpiry = getListingEnd(
-    status === 'open' ? Temporal.Instant.from(expiresAt).toZonedDateTimeISO(timeZone) : getNow(),
+    status === 'open' ? Temporal.Instant.from(expiresAt).toZonedDateTimeISO(timeZone) : now,
   );
   const saveOpening = (changes: Partial<Opening>) =>
     api.PUT('/admin/api/vanpools/{id}', {

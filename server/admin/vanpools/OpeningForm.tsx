@@ -15,13 +15,13 @@ import {
   VANPOOL_MAX_LENGTHS,
 } from '../../src/vanpools/fields.ts';
 import { NotificationPreview } from '../alerts/NotificationPreview.tsx';
-import { useRecipientPhrase } from '../alerts/subscribers.ts';
+import { useRecipientPhrase } from '../alerts/useRecipientPhrase.ts';
 import type { Schemas } from '../api/client.ts';
 import { CountedTextInput } from '../components/CountedTextInput.tsx';
 import { DeleteRecordButton } from '../components/DeleteRecordButton.tsx';
 import { EnterKeyGuard } from '../components/EnterKeyGuard.tsx';
+import { InstantInput } from '../components/InstantInput.tsx';
 import { PreviewSection } from '../components/PreviewSection.tsx';
-import { InstantInput } from '../components/programTime.tsx';
 import { RecordForm } from '../components/RecordForm.tsx';
 
 type Opening = Schemas['AdminVanpoolOpening'];

@@ -1,15 +1,19 @@
 import AirportShuttleIcon from '@mui/icons-material/AirportShuttleOutlined';
 import { useState } from 'react';
-import { DataTable, SearchInput, SelectInput, type ResourceProps } from 'react-admin';
+import { DataTable, type ResourceProps } from 'react-admin';
 
-import { VANPOOL_STATUSES, type VanpoolStatus } from '../../src/vanpools/fields.ts';
+import type { VanpoolStatus } from '../../src/vanpools/fields.ts';
 import type { Schemas } from '../api/client.ts';
+import { CreatePage } from '../components/CreatePage.tsx';
+import { EditPage } from '../components/EditPage.tsx';
+import { InstantText } from '../components/InstantText.tsx';
+import { createSelectFilter, SEARCH_FILTER } from '../components/listFilters.tsx';
 import { ListPage } from '../components/ListPage.tsx';
-import { InstantText, useProgramTime } from '../components/programTime.tsx';
-import { CreatePage, EditPage } from '../components/RecordForm.tsx';
-import { StatusChip, type Tone } from '../components/StatusChip.tsx';
+import { RecordLink } from '../components/RecordLink.tsx';
+import { StatusChip, type StatusLabel } from '../components/StatusChip.tsx';
 import { TwoLineText } from '../components/TwoLineText.tsx';
-import { useNewRecordId } from '../components/useNewRecordId.ts';
+import { useNewRecordId } from '../lib/useNewRecordId.ts';
+import { useProgramTime } from '../lib/useProgramTime.ts';
 import { getListingEnd, OpeningActions } from './OpeningActions.tsx';
 import { OpeningForm } from './OpeningForm.tsx';
 
@@ -17,22 +21,13 @@ type Opening = Schemas['AdminVanpoolOpening'];
 
 const PARENT = { label: 'Vanpools', path: '/vanpools' };
 
-const STATUS_CHIPS: Record<VanpoolStatus, { label: string; tone: Tone }> = {
+const STATUS_CHIPS: Record<VanpoolStatus, StatusLabel> = {
   open: { label: 'Open', tone: 'success' },
   filled: { label: 'Filled', tone: 'neutral' },
   expired: { label: 'Expired', tone: 'warning' },
 };
 
-const FILTERS = [
-  <SearchInput key="q" source="q" alwaysOn />,
-  <SelectInput
-    key="status"
-    source="status"
-    choices={VANPOOL_STATUSES.map((id) => ({ id, name: STATUS_CHIPS[id].label }))}
-    emptyText="All openings"
-    alwaysOn
-  />,
-];
+const FILTERS = [SEARCH_FILTER, createSelectFilter('status', STATUS_CHIPS)];
 
 function formatRoute({ originArea, destinationArea }: Opening): string {
   return `${originArea} to ${destinationArea}`;
@@ -53,7 +48,10 @@ function OpeningList() {
           source="originArea"
           label="Route"
           render={(opening) => (
-            <TwoLineText title={formatRoute(opening)} detail={opening.schedule} />
+            <TwoLineText
+              title={<RecordLink path={opening.id}>{formatRoute(opening)}</RecordLink>}
+              detail={opening.schedule}
+            />
           )}
         />
         <DataTable.Col source="seatsOpen" label="Seats" />
@@ -77,8 +75,8 @@ function OpeningList() {
 }
 
 function OpeningCreate() {
-  const { getNow } = useProgramTime();
-  const [defaultValues] = useState(() => ({ seatsOpen: 1, expiresAt: getListingEnd(getNow()) }));
+  const { now } = useProgramTime();
+  const [defaultValues] = useState(() => ({ seatsOpen: 1, expiresAt: getListingEnd(now) }));
   return (
     <CreatePage title="Add an opening" parent={PARENT} transform={useNewRecordId()}>
       <OpeningForm defaultValues={defaultValues} />

@@ -5,7 +5,7 @@ import type { FieldValues } from 'react-hook-form';
 import { CLOSURE_REASON_MAX_LENGTH } from '../../../src/lots/lotFields.ts';
 import { api, type Schemas } from '../../api/client.ts';
 import { CountedTextInput } from '../../components/CountedTextInput.tsx';
-import { useAction } from '../../components/useAction.ts';
+import { useAction } from '../../lib/useAction.ts';
 
 type Closure = Schemas['AdminLotClosure'];
 
@@ -30,8 +30,8 @@ export function ClosureDialog({ draft, onClose }: { draft: ClosureDraft; onClose
 
   return (
     <Dialog open onClose={(_event, reason) => reason === 'escapeKeyDown' && onClose()} fullWidth>
-      <Form record={draft} onSubmit={submit} noValidate>
-        <DialogTitle>{draft.id ? 'Edit closure' : 'Add closure'}</DialogTitle>
+      <Form record={draft} onSubmit={submit} disableInvalidFormNotification noValidate>
+        <DialogTitle>{draft.id ? 'Edit closure' : 'Add a closure'}</DialogTitle>
         <DialogContent sx={{ pt: 0, pb: 1 }}>
           <Stack direction="row" sx={{ gap: 2, py: 1 }}>
             <DateInput source="startDate" label="First day closed" validate={required()} />
@@ -43,7 +43,7 @@ export function ClosureDialog({ draft, onClose }: { draft: ClosureDraft; onClose
             hint="Riders see this, such as “Repaving”"
           />
         </DialogContent>
-        <DialogActions sx={{ px: 3, pb: 2.5 }}>
+        <DialogActions>
           <Button onClick={onClose}>Cancel</Button>
           <Button type="submit" variant="contained" loading={save.isPending}>
             Save closure

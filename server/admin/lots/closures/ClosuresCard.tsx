@@ -6,10 +6,10 @@ import { useGetRecordId } from 'react-admin';
 
 import { api, getData, type Schemas } from '../../api/client.ts';
 import { ConfirmButton } from '../../components/ConfirmButton.tsx';
-import { useProgramTime } from '../../components/programTime.tsx';
 import { StatusChip } from '../../components/StatusChip.tsx';
+import { formatDateRange } from '../../lib/formats.ts';
+import { useProgramTime } from '../../lib/useProgramTime.ts';
 import { ClosureDialog, type ClosureDraft } from './ClosureDialog.tsx';
-import { formatClosureDates } from './formatClosureDates.ts';
 
 interface ClosureItemProps {
   closure: Schemas['AdminLotClosure'];
@@ -30,7 +30,7 @@ function ClosureChip({ closure, today }: Omit<ClosureItemProps, 'onEdit'>) {
 
 function ClosureItem({ closure, today, onEdit }: ClosureItemProps) {
   const { id } = closure;
-  const dates = formatClosureDates(closure);
+  const dates = formatDateRange(closure.startDate, closure.endDate);
   return (
     <ListItem sx={{ px: 3, py: 1.5, gap: 1, borderTop: 1, borderColor: 'divider' }}>
       <Box sx={{ flex: 1, minWidth: 0 }}>
@@ -42,16 +42,17 @@ function ClosureItem({ closure, today, onEdit }: ClosureItemProps) {
           {closure.reason}
         </Typography>
       </Box>
-      <Button onClick={onEdit}>Edit</Button>
+      <Button color="secondary" onClick={onEdit}>
+        Edit
+      </Button>
       <ConfirmButton
         label="Remove"
         title="Remove this closure?"
-        confirmLabel="Remove closure"
         color="error"
         successMessage="Closure removed"
         onConfirm={() => api.DELETE('/admin/api/lot-closures/{id}', { params: { path: { id } } })}
       >
-        Riders will see the lot as open on {dates}.
+        Riders will see the lot as open for {dates}.
       </ConfirmButton>
     </ListItem>
   );
@@ -59,7 +60,7 @@ function ClosureItem({ closure, today, onEdit }: ClosureItemProps) {
 
 export function ClosuresCard() {
   const lotId = String(useGetRecordId());
-  const today = useProgramTime().getNow().toPlainDate().toString();
+  const { today } = useProgramTime();
   const [draft, setDraft] = useState<ClosureDraft>();
   const { data: closures, error } = useQuery({
     queryKey: ['lotClosures', lotId],
@@ -82,7 +83,7 @@ export function ClosuresCard() {
           startIcon={<AddIcon />}
           onClick={() => setDraft({ lotId, startDate: today })}
         >
-          Add closure
+          Add a closure
         </Button>
       </Stack>
       {error && <Alert severity="error">{error.message}</Alert>}

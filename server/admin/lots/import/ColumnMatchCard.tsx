@@ -3,8 +3,8 @@ import { Box, Card, MenuItem, TextField, Typography } from '@mui/material';
 import {
   IMPORT_FIELD_LABELS,
   IMPORT_FIELDS,
-  type ImportField,
   REQUIRED_FIELDS,
+  type ImportField,
 } from '../../../src/lots/import/importFields.ts';
 import type { ImportPlan, Mapping } from './importRequests.ts';
 
@@ -70,12 +70,13 @@ export function ColumnMatchCard(props: ColumnMatchCardProps) {
     <Card sx={{ p: 3 }}>
       <Typography variant="h2">Which column holds what?</Typography>
       <Typography color="textSecondary" sx={{ mb: 2 }}>
-        We matched them by name. Check the examples under each one, and change any that is wrong.
+        Lotline matched them by name. Check the examples under each one, and change any that is
+        wrong.
       </Typography>
       <Box
         sx={{
           display: 'grid',
-          gridTemplateColumns: 'repeat(auto-fill, minmax(280px, 1fr))',
+          gridTemplateColumns: 'repeat(auto-fill, minmax(min(280px, 100%), 1fr))',
           gap: '12px 24px',
         }}
       >

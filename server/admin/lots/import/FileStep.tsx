@@ -1,61 +1,42 @@
-import UploadIcon from '@mui/icons-material/UploadFileOutlined';
-import { Alert, Box, Button, Card, Typography } from '@mui/material';
-import { useDropzone } from 'react-dropzone';
+import { Alert, Box, Card } from '@mui/material';
 
 import { LOT_FILE_LIMITS } from '../../../src/lots/import/importFields.ts';
-import { formatCount, formatMegabytes } from '../../../src/tabular/limits.ts';
+import { formatCount } from '../../../src/lib/formatNumbers.ts';
+import { FileDropZone } from '../../components/FileDropZone.tsx';
+import { FileProgress } from '../../components/FileProgress.tsx';
+import { formatFileSize } from '../../lib/formats.ts';
 
-const FILE_EXTENSIONS = '.xlsx,.csv,.tsv,.txt,.geojson,.json';
+const FILE_EXTENSIONS = ['.xlsx', '.csv', '.tsv', '.txt', '.geojson', '.json'];
 
 interface FileStepProps {
-  isReading: boolean;
+  /** The file that the server is reading. */
+  pendingFile?: File;
   error: Error | null;
   onSelect: (file: File) => void;
 }
 
-export function FileStep({ isReading, error, onSelect }: FileStepProps) {
-  const { getRootProps, getInputProps, isDragActive, open } = useDropzone({
-    onDropAccepted: ([file]) => onSelect(file),
-    multiple: false,
-    noClick: true,
-    noKeyboard: true,
-    disabled: isReading,
-  });
-
+export function FileStep({ pendingFile, error, onSelect }: FileStepProps) {
+  const { maxRowCount, maxBytes } = LOT_FILE_LIMITS;
   return (
     <Card sx={{ p: 3 }}>
+      <FileDropZone
+        label="Lot file"
+        extensions={FILE_EXTENSIONS}
+        hint={`Excel (.xlsx), CSV or GeoJSON, up to ${formatCount(maxRowCount)} lots and ${formatFileSize(maxBytes)}.`}
+        progress={pendingFile && <FileProgress file={pendingFile} />}
+        onSelect={onSelect}
+      />
       {error && (
-        <Alert severity="error" sx={{ mb: 2, overflowWrap: 'anywhere' }}>
+        <Alert severity="error" sx={{ mt: 2 }}>
           {error.message}
         </Alert>
       )}
-      <Box
-        {...getRootProps()}
-        sx={{
-          px: 3,
-          py: 6,
-          textAlign: 'center',
-          border: '2px dashed',
-          borderRadius: 1,
-          borderColor: isDragActive ? 'secondary.main' : 'divider',
-          bgcolor: isDragActive ? 'action.selected' : 'background.default',
-        }}
-      >
-        <UploadIcon color="secondary" sx={{ fontSize: 44 }} />
-        <Typography variant="h2">Drop your lot inventory here</Typography>
-        <Typography color="textSecondary" sx={{ mt: 0.5, mb: 2.5 }}>
-          Excel (.xlsx), CSV or GeoJSON, up to {formatCount(LOT_FILE_LIMITS.maxRowCount)} lots and{' '}
-          {formatMegabytes(LOT_FILE_LIMITS.maxBytes)}
-        </Typography>
-        <Button variant="contained" loading={isReading} onClick={open}>
-          Choose a file
-        </Button>
-        <input {...getInputProps({ accept: FILE_EXTENSIONS, 'aria-label': 'Lot file' })} />
-      </Box>
       <Box component="ul" sx={{ typography: 'body1', color: 'text.secondary', mb: 0, pl: 2.5 }}>
         <li>Each lot needs a name, a nearest intersection, a latitude and a longitude.</li>
         <li>Lots that you already have are updated. Lots that aren’t in the file are kept.</li>
-        <li>To start from a spreadsheet with the right columns, use Export on the Lots page.</li>
+        <li>
+          To start from a spreadsheet with the right columns, use Export CSV on the Lots page.
+        </li>
       </Box>
     </Card>
   );

@@ -1,8 +1,8 @@
 import { Button } from '@mui/material';
 import { useNavigate } from 'react-router-dom';
 
-import { formatQuantity } from '../../../src/tabular/limits.ts';
-import { useAction } from '../../components/useAction.ts';
+import { formatQuantity } from '../../../src/lib/formatNumbers.ts';
+import { useAction } from '../../lib/useAction.ts';
 import { importLots } from './importRequests.ts';
 import type { ImportDraft } from './useImportDraft.ts';
 

@@ -48,7 +48,7 @@ export function LotImportPage() {
 
       {step === 'file' && (
         <FileStep
-          isReading={fileMutation.isPending}
+          pendingFile={fileMutation.isPending ? fileMutation.variables : undefined}
           error={fileMutation.error}
           onSelect={(file) => fileMutation.mutate(file, { onSuccess: () => goToStep('match') })}
         />

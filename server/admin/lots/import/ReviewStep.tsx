@@ -1,7 +1,7 @@
 import { Alert, Card, Stack, Tab, Tabs, Typography } from '@mui/material';
 import { useMemo, useState } from 'react';
 
-import { formatQuantity } from '../../../src/tabular/limits.ts';
+import { formatQuantity } from '../../../src/lib/formatNumbers.ts';
 import { LotDots } from '../map/LotDots.tsx';
 import { MapView } from '../map/MapView.tsx';
 import type { ImportPlan } from './importRequests.ts';

@@ -2,7 +2,7 @@ import { Box, Card, Stack, Typography } from '@mui/material';
 
 import { YES_NO_FIELDS } from '../../../src/lots/import/importFields.ts';
 import { LOT_FIELD_LABELS } from '../../../src/lots/lotFields.ts';
-import { formatQuantity } from '../../../src/tabular/limits.ts';
+import { formatQuantity } from '../../../src/lib/formatNumbers.ts';
 import { StatusChip } from '../../components/StatusChip.tsx';
 import { YesNoToggle } from '../YesNoToggle.tsx';
 import type { Mapping, YesNoValue } from './importRequests.ts';

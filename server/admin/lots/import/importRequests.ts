@@ -1,4 +1,4 @@
-import { type Schemas, sendRequest } from '../../api/client.ts';
+import { sendRequest, type Schemas } from '../../api/client.ts';
 
 export type ImportPlan = Schemas['LotImportPlan'];
 export type YesNoValue = ImportPlan['yesNoValues'][number];

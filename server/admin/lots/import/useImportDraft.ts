@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { LOT_FILE_LIMITS } from '../../../src/lots/import/importFields.ts';
-import { formatMegabytes } from '../../../src/tabular/limits.ts';
-import { type ImportPlan, type Mapping, previewImport } from './importRequests.ts';
+import { formatFileSize } from '../../lib/formats.ts';
+import { previewImport, type ImportPlan, type Mapping } from './importRequests.ts';
 
 /** A file, how it is read, and what importing it that way would do. */
 export interface ImportDraft {
@@ -23,7 +23,7 @@ async function createDraft(file: File, mapping: Mapping): Promise<ImportDraft> {
 /** A corrected copy of the previous file keeps the corrections that staff made to the match. */
 async function openDraft(selectedFile: File, previous?: ImportDraft): Promise<ImportDraft> {
   if (selectedFile.size > LOT_FILE_LIMITS.maxBytes) {
-    const limit = formatMegabytes(LOT_FILE_LIMITS.maxBytes);
+    const limit = formatFileSize(LOT_FILE_LIMITS.maxBytes);
     throw new Error(`${selectedFile.name}: the file is larger than the limit of ${limit}.`);
   }
   // The browser refuses to send a file that changed on disk after it was chosen.

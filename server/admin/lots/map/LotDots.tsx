@@ -3,7 +3,8 @@ import L from 'leaflet';
 import { useEffect } from 'react';
 
 import type { Schemas } from '../../api/client.ts';
-import { getStatusColor } from '../lotStatus.tsx';
+import { getToneColor } from '../../components/StatusChip.tsx';
+import { LOT_STATUSES } from '../lotStatuses.ts';
 import { createTextElement, useMap } from './mapContext.ts';
 
 interface LotDotsProps {
@@ -28,7 +29,7 @@ export function LotDots({ lots, onSelect }: LotDotsProps) {
         radius: 7,
         weight: 2,
         color: palette.background.paper,
-        fillColor: getStatusColor(lot.status, palette),
+        fillColor: getToneColor(LOT_STATUSES[lot.status].tone, palette),
         fillOpacity: 1,
       })
         .bindTooltip(createTextElement(lot.name), { direction: 'top', offset: [0, -4] })

@@ -1,4 +1,4 @@
-import type L from 'leaflet';
+import L from 'leaflet';
 import { createContext, use } from 'react';
 
 export const MapContext = createContext<L.Map | undefined>(undefined);

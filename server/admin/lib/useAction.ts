@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useLogoutIfAccessDenied, useNotify, useRefresh } from 'react-admin';
+import { useNotify, useRefresh } from 'react-admin';
 
 /** Runs a change on the server, reports its result, and reloads the page's data. */
 export function useAction<Input = void>(
@@ -8,7 +8,6 @@ export function useAction<Input = void>(
 ) {
   const notify = useNotify();
   const refresh = useRefresh();
-  const signOutIfExpired = useLogoutIfAccessDenied();
 
   return useMutation({
     mutationFn: run,
@@ -16,10 +15,6 @@ export function useAction<Input = void>(
       notify(successMessage, { type: 'info' });
       refresh();
     },
-    onError: async (error) => {
-      if (!(await signOutIfExpired(error))) {
-        notify(error.message, { type: 'error' });
-      }
-    },
+    onError: (error) => notify(error.message, { type: 'error' }),
   });
 }

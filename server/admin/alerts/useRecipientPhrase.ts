@@ -1,11 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
 import type { AlertType } from '../../src/alerts/PushSender.ts';
+import { formatQuantity } from '../../src/lib/formatNumbers.ts';
 import { api, getData } from '../api/client.ts';
-
-export function formatPhoneCount(count: number): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? 'phone' : 'phones'}`;
-}
 
 /** Returns a phrase such as "1,204 phones", or a general one until the count has loaded. */
 export function useRecipientPhrase(type: AlertType): string {
@@ -13,5 +10,5 @@ export function useRecipientPhrase(type: AlertType): string {
     queryKey: ['subscribers'],
     queryFn: () => getData(api.GET('/admin/api/subscribers')),
   });
-  return counts ? formatPhoneCount(counts[type]) : 'subscribed phones';
+  return counts ? formatQuantity(counts[type], 'phone') : 'subscribed phones';
 }

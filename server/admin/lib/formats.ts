@@ -1,7 +1,18 @@
 import { Temporal } from 'temporal-polyfill';
 
+/** Formats a `YYYY-MM-DD` date, which belongs to no time zone, as `Jan 13, 2027`. */
 export function formatDate(date: string): string {
   return Temporal.PlainDate.from(date).toLocaleString('en-US', { dateStyle: 'medium' });
+}
+
+/** Formats a `YYYY-MM-DD` date as `Wed, Jan 13, 2027`. */
+export function formatDateWithWeekday(date: string): string {
+  return Temporal.PlainDate.from(date).toLocaleString('en-US', {
+    weekday: 'short',
+    month: 'short',
+    day: 'numeric',
+    year: 'numeric',
+  });
 }
 
 export function formatDateRange(firstDate: string, lastDate: string): string {
