@@ -3,7 +3,9 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { seedContent } from '../dev/seedContent.ts';
 import { DEVICE_ID } from '../src/feedback/testing/createSubmission.ts';
+import { insertLots } from '../src/lots/testing/insertLots.ts';
 import { createTestApp } from './createTestApp.ts';
 
 interface Schema {
@@ -21,6 +23,11 @@ interface Operation {
   parameters?: { name: string; in: string; required: boolean; schema: Schema }[];
   requestBody?: { content: Record<string, { schema: Schema } | undefined> };
 }
+
+const RUN_COUNT_PER_ROUTE = 20;
+
+/** The sample content has a post and an opening with this id, and the test adds a lot. */
+const RECORD_ID = 'sample-1';
 
 const document = JSON.parse(readFileSync('openapi.json', 'utf8'));
 
@@ -47,12 +54,27 @@ const FORMAT_EXAMPLES: Record<string, string> = {
   email: 'rider@example.com',
 };
 
+/** Values that pass a check beyond the schema, so that a request reaches the write behind it. */
+const EXAMPLES_BY_NAME: Record<string, unknown[] | undefined> = {
+  pathId: [RECORD_ID, RECORD_ID, '2027-01-13', DEVICE_ID],
+  contentId: [RECORD_ID, '2027-01-13'],
+  version: [1, 2, 3],
+  sequence: [1, 2],
+  link: ['https://example.org'],
+  website: ['https://example.org'],
+  phone: ['540-555-0142'],
+  range: ['[0,24]'],
+  filter: ['{"q":"%a"}'],
+};
+
 /** Mostly valid values, so that a request with one invalid part reaches its handler. */
-function createArbitrary(schema: Schema): fc.Arbitrary<unknown> {
+function createArbitrary(schema: Schema, name = ''): fc.Arbitrary<unknown> {
   if (schema.$ref) {
     return createArbitrary(document.components.schemas[schema.$ref.split('/').at(-1)!]);
   }
-  return fc.oneof({ arbitrary: createValidArbitrary(schema), weight: 7 }, invalidValue);
+  const examples = EXAMPLES_BY_NAME[name];
+  const validValue = examples ? fc.constantFrom(...examples) : createValidArbitrary(schema);
+  return fc.oneof({ arbitrary: validValue, weight: 9 }, invalidValue);
 }
 
 function createValidArbitrary(schema: Schema): fc.Arbitrary<unknown> {
@@ -63,7 +85,7 @@ function createValidArbitrary(schema: Schema): fc.Arbitrary<unknown> {
     case 'object': {
       const entries = Object.entries(schema.properties ?? {});
       return fc.record(
-        Object.fromEntries(entries.map(([name, value]) => [name, createArbitrary(value)])),
+        Object.fromEntries(entries.map(([name, value]) => [name, createArbitrary(value, name)])),
       );
     }
     case 'array':
@@ -80,16 +102,15 @@ function createValidArbitrary(schema: Schema): fc.Arbitrary<unknown> {
   }
 }
 
-function createRequestArbitrary(method: string, pathTemplate: string, operation: Operation) {
+function createRequestArbitrary(pathTemplate: string, operation: Operation) {
   const { parameters = [], requestBody } = operation;
   const bodySchema = requestBody?.content['application/json']?.schema;
   // A held long poll would take the test's time and show nothing.
   const sentParameters = parameters.filter(({ name }) => name !== 'timeoutSeconds');
-  const values = sentParameters.map(({ required, schema }) =>
-    required
-      ? createArbitrary(schema)
-      : fc.option(createArbitrary(schema), { nil: undefined, freq: 2 }),
-  );
+  const values = sentParameters.map(({ name, required, schema }) => {
+    const value = createArbitrary(schema, name === 'id' ? 'pathId' : name);
+    return required ? value : fc.option(value, { nil: undefined, freq: 2 });
+  });
   const body = bodySchema ? createArbitrary(bodySchema) : fc.constant(undefined);
 
   return fc.tuple(body, ...values).map(([bodyValue, ...parameterValues]) => {
@@ -104,24 +125,31 @@ function createRequestArbitrary(method: string, pathTemplate: string, operation:
         query.set(parameter.name, text);
       }
     });
-    return { method: method.toUpperCase(), url: `${path}?${query}`, body: bodyValue };
+    return { url: `${path}?${query}`, body: bodyValue };
   });
 }
 
-test('no request to a documented route gives a 5xx response', async () => {
-  const staff = await (await createTestApp()).signIn('administrator');
-  const paths: Record<string, Record<string, Operation>> = document.paths;
-  const requests = Object.entries(paths).flatMap(([path, operations]) =>
-    Object.entries(operations).map(([method, operation]) =>
-      createRequestArbitrary(method, path, operation),
-    ),
-  );
+const paths: Record<string, Record<string, Operation>> = document.paths;
 
-  await fc.assert(
-    fc.asyncProperty(fc.oneof(...requests), async ({ method, url, body }) => {
-      const response = await staff.send(method, url, body, { 'X-Device-Id': DEVICE_ID });
-      expect(response.status).toBeLessThan(500);
-    }),
-    { seed: 1, numRuns: 1500, endOnFailure: true },
-  );
-});
+test.each(['get', 'post', 'put', 'delete'])(
+  'no %s request to a documented route gives a 5xx response',
+  async (method) => {
+    const { dependencies, signIn } = await createTestApp();
+    await seedContent(dependencies);
+    await insertLots(dependencies, { id: RECORD_ID });
+    const staff = await signIn('administrator');
+    const requests = Object.entries(paths)
+      .filter(([, operations]) => method in operations)
+      .map(([path, operations]) => createRequestArbitrary(path, operations[method]));
+
+    await fc.assert(
+      fc.asyncProperty(fc.oneof(...requests), async ({ url, body }) => {
+        const response = await staff.send(method.toUpperCase(), url, body, {
+          'X-Device-Id': DEVICE_ID,
+        });
+        expect(response.status).toBeLessThan(500);
+      }),
+      { seed: 1, numRuns: RUN_COUNT_PER_ROUTE * requests.length, endOnFailure: true },
+    );
+  },
+);

@@ -78,6 +78,8 @@ export interface StopTimes {
   restrictions: Uint8Array;
 }
 
+export const MICRODEGREES_PER_DEGREE = 1e6;
+
 /** Shape `i` is the points from `offsets[i]` up to `offsets[i + 1]`, in microdegrees. */
 export interface Shapes {
   offsets: Int32Array;

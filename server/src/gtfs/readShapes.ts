@@ -1,4 +1,4 @@
-import type { Shapes } from './feed.ts';
+import { MICRODEGREES_PER_DEGREE, type Shapes } from './feed.ts';
 import type { FeedArchive } from './FeedArchive.ts';
 import { LARGE_TABLE_LIMITS } from './limits.ts';
 import { SequencedRows } from './SequencedRows.ts';
@@ -9,7 +9,6 @@ const SHAPES = {
   limits: LARGE_TABLE_LIMITS,
 } as const;
 
-const MICRODEGREES_PER_DEGREE = 1e6;
 const LAT = 0;
 const LNG = 1;
 

@@ -4,6 +4,7 @@ import { pruneAlertMessages } from '../alerts/messages.ts';
 import { sendDueAlerts } from '../alerts/outbox.ts';
 import type { AppDependencies } from '../dependencies.ts';
 import { pruneFeedbackReceipts } from '../feedback/intake.ts';
+import { pruneStaffSessions } from '../staff/members.ts';
 import { pruneJobs, type TaskName } from './queue.ts';
 
 interface Task {
@@ -16,6 +17,7 @@ async function pruneRecords({ clock, database }: AppDependencies): Promise<void>
   await pruneAlertMessages(database, clock.now());
   await pruneDevices(database, clock.now());
   await pruneFeedbackReceipts(database, clock.now());
+  await pruneStaffSessions(database);
   await pruneJobs(database);
 }
 

@@ -50,14 +50,14 @@ function findItineraries(search: Search): Itinerary[] {
   return selectItineraries(candidates, anchor);
 }
 
-function checkParkAndRide({ context, query, ends, anchor, maxEndOffset }: Search): boolean {
+function hasParkAndRideOption({ context, query, ends, anchor, maxEndOffset }: Search): boolean {
   if (ends.egress.length === 0) return false;
   const access = listLotLinks(context, 'drive', query.from, query.to);
   return hasCandidate(context, { access, egress: ends.egress }, anchor, maxEndOffset);
 }
 
 /** A rider who has lots within reach, though none on the way, is inside the service area. */
-function checkOutsideArea({ context, query, ends }: Search): boolean {
+function isOutsideServiceArea({ context, query, ends }: Search): boolean {
   if (ends.egress.length === 0) return true;
   if (ends.access.length > 0) return false;
   if (query.access === 'walk' || query.lotId || query.returnLotId) return true;
@@ -68,7 +68,7 @@ function checkOutsideArea({ context, query, ends }: Search): boolean {
 
 function explainNoOptions(search: Search): TripPlan {
   const { context, query, ends, anchor, now } = search;
-  const isOutsideArea = checkOutsideArea(search);
+  const isOutsideArea = isOutsideServiceArea(search);
   const startTime =
     anchor.mode === 'depart' ? anchor.time : Math.max(anchor.time - MAX_WINDOW_SECONDS, now);
   const nextTime = findNextDepartureTime(context, ends, startTime);
@@ -77,7 +77,7 @@ function explainNoOptions(search: Search): TripPlan {
     options: [],
     reason: findScheduleFault(search) ?? (isOutsideArea ? 'outsideArea' : 'noService'),
     nextDepartAt: nextTime === undefined ? null : toInstant(nextTime),
-    isParkAndRideAvailable: isTransitOnly ? checkParkAndRide(search) : undefined,
+    isParkAndRideAvailable: isTransitOnly ? hasParkAndRideOption(search) : undefined,
   };
 }
 

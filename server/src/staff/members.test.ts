@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 
 import { createTestApp } from '../../test/createTestApp.ts';
+import { TASKS } from '../jobs/tasks.ts';
+import { staffSessions } from './tables.ts';
 
 const SIGN_IN_PATH = '/admin/auth/sign-in/email';
 const SAME_SITE = { Origin: 'http://localhost:3000' };
@@ -107,4 +109,15 @@ test('the audit log names who changed what', async () => {
     staffEmail: administrator.member.email,
     summary: 'Edited Test editor: disabled',
   });
+});
+
+test('the daily job deletes expired sessions only', async () => {
+  const { database, dependencies, signIn } = await createTestApp();
+  await signIn();
+  await database.update(staffSessions).set({ expiresAt: new Date(0) });
+  const { member } = await signIn();
+
+  await TASKS.pruneRecords.run(dependencies);
+
+  expect(await database.select().from(staffSessions)).toMatchObject([{ userId: member.id }]);
 });

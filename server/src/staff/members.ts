@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { hashPassword } from 'better-auth/crypto';
-import { eq } from 'drizzle-orm';
+import { eq, lt, sql } from 'drizzle-orm';
 
 import { assertCurrentVersion } from '../admin/versions.ts';
 import type { Queryable } from '../db/database.ts';
@@ -128,4 +128,9 @@ export async function resetPassword(
       summary: `Reset the password of ${member.name}`,
     });
   });
+}
+
+/** better-auth deletes an expired session only if its cookie returns. Each holds an IP address. */
+export async function pruneStaffSessions(database: Queryable): Promise<void> {
+  await database.delete(staffSessions).where(lt(staffSessions.expiresAt, sql`now()`));
 }

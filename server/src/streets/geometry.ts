@@ -65,7 +65,11 @@ export function getBoundsAround({ lat, lng }: Coordinate, radiusMeters: number):
   return [lng - lngRadius, lat - latRadius, lng + lngRadius, lat + latRadius];
 }
 
-export function interpolate(from: Coordinate, to: Coordinate, fraction: number): Coordinate {
+export function interpolateCoordinate(
+  from: Coordinate,
+  to: Coordinate,
+  fraction: number,
+): Coordinate {
   return {
     lat: from.lat + (to.lat - from.lat) * fraction,
     lng: from.lng + (to.lng - from.lng) * fraction,
@@ -91,7 +95,11 @@ export function projectPoint(line: Polyline, point: Coordinate): Projection {
   }
   const { pointIndex, fraction, squaredDistance } = nearest;
   return {
-    coordinate: interpolate(getPoint(line, pointIndex), getPoint(line, pointIndex + 1), fraction),
+    coordinate: interpolateCoordinate(
+      getPoint(line, pointIndex),
+      getPoint(line, pointIndex + 1),
+      fraction,
+    ),
     pointIndex,
     fraction,
     distanceMeters: Math.sqrt(squaredDistance) * METERS_PER_DEGREE,

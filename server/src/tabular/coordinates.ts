@@ -58,7 +58,7 @@ export function createCoordinateReader(
     if (isInRegion(swapAxes(result), fileCenter)) {
       return createSwappedFault(result);
     }
-    const cause = `${describe(result)} are far from the rest of the file. Check for a missing minus sign.`;
+    const cause = `${describeCoordinate(result)} are far from the rest of the file. Check for a missing minus sign.`;
     return { kind: 'distant', cause };
   };
 }
@@ -89,7 +89,7 @@ function parseCoordinate(
     return { kind: 'malformed', cause: `${subject} is not in decimal degrees, such as -77.4360.` };
   }
   if (Math.abs(lat) > 180 || Math.abs(lng) > 180) {
-    const cause = `${describe(coordinate)} are not degrees and look projected. Export the file in WGS 84 (EPSG:4326).`;
+    const cause = `${describeCoordinate(coordinate)} are not degrees and look projected. Export the file in WGS 84 (EPSG:4326).`;
     return { kind: 'projected', cause };
   }
   const isInhabited = lat >= MIN_INHABITED_LAT && lat <= MAX_INHABITED_LAT;
@@ -111,9 +111,9 @@ function swapAxes({ lat, lng }: Coordinate): Coordinate {
 }
 
 function createSwappedFault(coordinate: Coordinate): CoordinateFault {
-  return { kind: 'swapped', cause: `${describe(coordinate)} look swapped.` };
+  return { kind: 'swapped', cause: `${describeCoordinate(coordinate)} look swapped.` };
 }
 
-function describe({ lat, lng }: Coordinate): string {
+function describeCoordinate({ lat, lng }: Coordinate): string {
   return `Latitude ${lat} and longitude ${lng}`;
 }

@@ -1,7 +1,7 @@
 import type { AddressData } from '../../addresses/addressData.ts';
 import { getDistanceMeters, type Coordinate } from '../../lib/coordinate.ts';
 import { findLowerBound } from '../../lib/findLowerBound.ts';
-import { interpolate } from '../../streets/geometry.ts';
+import { interpolateCoordinate } from '../../streets/geometry.ts';
 import type { Street } from './street.ts';
 
 /** Between neighbors farther apart than this, a straight line says little about the street. */
@@ -68,7 +68,11 @@ function interpolateNumber(
     const [from, to] = [getAddressPoint(addresses, low), getAddressPoint(addresses, high)];
     if (getDistanceMeters(from, to) <= MAX_NEIGHBOR_GAP_METERS) {
       const fraction = getGap(low) / (getGap(low) + getGap(high));
-      return { precision: 'interpolated', addressIndex: low, ...interpolate(from, to, fraction) };
+      return {
+        precision: 'interpolated',
+        addressIndex: low,
+        ...interpolateCoordinate(from, to, fraction),
+      };
     }
   }
   const neighbor = [below.at(0), above.at(0)].find(

@@ -25,11 +25,17 @@ export const SMALL_FEED_FILES = {
   ].join('\n'),
 };
 
-/** Zips `files`, which maps a path to its text. The same files always give the same bytes. */
-export function createFeedZip(files: Record<string, string>): Promise<Buffer> {
+/**
+ * Zips `files`, which maps a path to its text. The same files always give the same bytes. Without
+ * compression, a property test makes and reads its hundreds of zips several times faster.
+ */
+export function createFeedZip(
+  files: Record<string, string>,
+  { compress = true } = {},
+): Promise<Buffer> {
   const zipFile = new yazl.ZipFile();
   for (const [filePath, text] of Object.entries(files)) {
-    zipFile.addBuffer(Buffer.from(text), filePath, { mtime: new Date(2026, 0, 1) });
+    zipFile.addBuffer(Buffer.from(text), filePath, { compress, mtime: new Date(2026, 0, 1) });
   }
   zipFile.end();
   return buffer(zipFile.outputStream);

@@ -20,10 +20,6 @@ interface Limits {
   maxEndOffset: number;
 }
 
-function getMinimum(values: number[]): number {
-  return Math.min(...values);
-}
-
 /** Searches one window after another, until there are enough options and the best is among them. */
 function searchWindows(
   context: RiderContext,
@@ -44,10 +40,10 @@ function searchWindows(
       ...found.filter((item) => getStart(item) < windowEnd && isPractical(context, ends, item)),
     );
 
-    const hasBest = getMinimum(candidates.map(getEnd)) <= getMinimum(later.map(getEnd));
+    const hasBest = Math.min(...candidates.map(getEnd)) <= Math.min(...later.map(getEnd));
     if (hasBest && listWorthwhile(candidates, anchor).length >= MAX_OPTION_COUNT) break;
     // Any journey that starts between the window and these later ones ends no sooner than they do.
-    firstStartOffset = getMinimum(later.map(getStart));
+    firstStartOffset = Math.min(...later.map(getStart));
   }
   return candidates;
 }
@@ -63,7 +59,7 @@ export function hasCandidate(
 }
 
 function keepShortWalks(links: EndLink[]): EndLink[] {
-  const maxSeconds = getMinimum(links.map((link) => link.walkSeconds)) + SHORT_WALK_MARGIN_SECONDS;
+  const maxSeconds = Math.min(...links.map((link) => link.walkSeconds)) + SHORT_WALK_MARGIN_SECONDS;
   return links.filter((link) => link.walkSeconds <= maxSeconds);
 }
 

@@ -2,7 +2,7 @@ import { MAX_TRANSFER_COUNT } from '../limits.ts';
 import type { Timetable } from '../timetable/timetable.ts';
 import { IndexSet } from './IndexSet.ts';
 
-export const MAX_RIDE_COUNT = MAX_TRANSFER_COUNT + 1;
+const MAX_RIDE_COUNT = MAX_TRANSFER_COUNT + 1;
 /** Later than every time, and small enough that the sum of two fits in 31 bits. */
 export const UNREACHED = 2 ** 29;
 export const NONE = -1;

@@ -1,8 +1,6 @@
-import type { Shapes } from '../../gtfs/feed.ts';
+import { MICRODEGREES_PER_DEGREE, type Shapes } from '../../gtfs/feed.ts';
 import type { Coordinate } from '../../lib/coordinate.ts';
 import { getLongitudeScale } from '../../streets/geometry.ts';
-
-export const MICRODEGREES_PER_DEGREE = 1e6;
 
 /** A stop's fit to each segment of a shape. Lengths are in microdegrees of latitude. */
 interface SegmentFits {

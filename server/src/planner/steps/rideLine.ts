@@ -1,9 +1,10 @@
+import { MICRODEGREES_PER_DEGREE } from '../../gtfs/feed.ts';
 import type { Coordinate } from '../../lib/coordinate.ts';
 import { getOrInsert, memoize } from '../../lib/collections.ts';
 import type { StopNode } from '../network/nodes.ts';
 import type { RideLeg } from '../itineraries/itinerary.ts';
 import { getLine } from '../timetable/timetable.ts';
-import { matchStops, MICRODEGREES_PER_DEGREE } from './matchStops.ts';
+import { matchStops } from './matchStops.ts';
 
 /** Maps a stop sequence and a shape index to the result of `matchStops`. */
 const getMatchCache = memoize<Int32Array, Map<number, Int32Array>>(() => new Map());

@@ -97,5 +97,6 @@ export async function createTestFeed({ trips, stops = {}, files }: TestTimetable
   const csvFiles = Object.entries(tables)
     .filter(([, rows]) => rows.length > 0)
     .map(([name, rows]) => [name, toCsv(rows)]);
-  return readFeed(await createFeedZip(Object.fromEntries(csvFiles)), 'gtfs.zip');
+  const zip = await createFeedZip(Object.fromEntries(csvFiles), { compress: false });
+  return readFeed(zip, 'gtfs.zip');
 }

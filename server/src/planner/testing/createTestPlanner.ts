@@ -13,7 +13,7 @@ import {
 import { formatOption } from './formatOption.ts';
 
 /** A Wednesday. */
-export const TEST_DATE = '2026-06-10';
+const TEST_DATE = '2026-06-10';
 
 interface TestRegion {
   /** Each key is the lot's id and its place. */

@@ -1,9 +1,7 @@
-import { readAddresses } from '../../addresses/readAddresses.ts';
-import { readFeed } from '../../gtfs/readFeed.ts';
-import { readStreets } from '../../streets/readStreets.ts';
 import type { BoundingBox } from '../../streets/streetData.ts';
 import type { RegionFileKind, RegionFileReport } from './regionFile.ts';
 
+/** Imports its reader when called, because each file's new thread needs only one of the three. */
 type Parser = (
   bytes: Buffer,
   fileName: string,
@@ -25,6 +23,7 @@ function describeExtent(lats: ArrayLike<number>, lngs: ArrayLike<number>) {
 }
 
 const parseSchedule: Parser = async (bytes, fileName) => {
+  const { readFeed } = await import('../../gtfs/readFeed.ts');
   const feed = await readFeed(bytes, fileName);
   const { agencyNames, timeZone, firstServiceDate, lastServiceDate, stops } = feed;
   const report: RegionFileReport = {
@@ -45,6 +44,7 @@ const parseSchedule: Parser = async (bytes, fileName) => {
 };
 
 const parseStreets: Parser = async (bytes, fileName) => {
+  const { readStreets } = await import('../../streets/readStreets.ts');
   const streets = await readStreets(bytes, fileName);
   const [west, south, east, north] = streets.bounds;
   const report: RegionFileReport = {
@@ -60,6 +60,7 @@ const parseStreets: Parser = async (bytes, fileName) => {
 };
 
 const parseAddresses: Parser = async (bytes, fileName) => {
+  const { readAddresses } = await import('../../addresses/readAddresses.ts');
   const addresses = await readAddresses(bytes, fileName);
   const { intersections } = addresses;
   const report: RegionFileReport = {
