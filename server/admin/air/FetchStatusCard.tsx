@@ -19,7 +19,10 @@ function SourceCard({ attemptedAt, succeededAt, fetchError }: ForecastStatus) {
 
   return (
     <Card sx={{ px: 2.5, py: 2 }}>
-      <Stack direction="row" sx={{ alignItems: 'center', justifyContent: 'space-between', gap: 2 }}>
+      <Stack
+        direction="row"
+        sx={{ alignItems: 'center', justifyContent: 'space-between', flexWrap: 'wrap', gap: 2 }}
+      >
         <TwoLineText
           title={title}
           detail="Lotline checks for the agency’s forecast every 30 minutes from 7 am to 10 pm."
@@ -29,7 +32,6 @@ function SourceCard({ attemptedAt, succeededAt, fetchError }: ForecastStatus) {
           startIcon={<SyncIcon />}
           loading={fetchNow.isPending}
           onClick={() => fetchNow.mutate()}
-          sx={{ flex: 'none' }}
         >
           Fetch now
         </Button>

@@ -5,7 +5,8 @@ const TOKENS = {
   light: {
     primary: '#152D5E',
     onPrimary: '#FFFFFF',
-    accent: '#2563EB',
+    // Darker than the app's, to keep a 4.5:1 contrast on hovered rows and toggles.
+    accent: '#1D4ED8',
     accentTint: '#EFF6FF',
     background: '#F8FAFC',
     card: '#FFFFFF',
@@ -77,6 +78,8 @@ function createAdminTheme(mode: 'light' | 'dark'): Theme {
       button: { textTransform: 'none', fontWeight: 700 },
     },
     components: {
+      // Keeps a focused field from scrolling under the fixed app bar.
+      MuiCssBaseline: { styleOverrides: { html: { scrollPaddingTop: 96 } } },
       MuiTextField: INPUT_DEFAULTS,
       MuiFormControl: INPUT_DEFAULTS,
       MuiAutocomplete: { defaultProps: { fullWidth: true } },
@@ -97,10 +100,16 @@ function createAdminTheme(mode: 'light' | 'dark'): Theme {
       MuiButton: {
         defaultProps: { disableElevation: true, onClickCapture: ignoreRepeatedClick },
         styleOverrides: {
-          root: { minHeight: 40, paddingInline: 16, fontSize: 14, whiteSpace: 'nowrap' },
+          root: {
+            flexShrink: 0,
+            minHeight: 40,
+            paddingInline: 16,
+            fontSize: 14,
+            whiteSpace: 'nowrap',
+          },
         },
       },
-      MuiFormHelperText: { styleOverrides: { root: { marginBottom: 6 } } },
+      MuiFormHelperText: { styleOverrides: { root: { marginBottom: 8 } } },
       MuiAlert: {
         styleOverrides: {
           root: { overflowWrap: 'anywhere', '&:has(.MuiAlert-action)': { alignItems: 'center' } },
@@ -119,6 +128,7 @@ function createAdminTheme(mode: 'light' | 'dark'): Theme {
           textColor: 'secondary',
           indicatorColor: 'secondary',
           variant: 'scrollable',
+          scrollButtons: false,
         },
       },
       MuiChip: { styleOverrides: { root: { fontWeight: 600 } } },
