@@ -5,11 +5,13 @@ import { IconButton } from './IconButton';
 
 interface BackButtonProps {
   isFloating?: boolean;
+  /** Defaults to "Back". */
+  accessibilityLabel?: string;
   /** Defaults to going back in the stack. */
   onPress?: () => void;
 }
 
-export function BackButton({ isFloating, onPress }: BackButtonProps) {
+export function BackButton({ isFloating, accessibilityLabel, onPress }: BackButtonProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -17,7 +19,7 @@ export function BackButton({ isFloating, onPress }: BackButtonProps) {
       icon="chevron-left"
       iconSize={30}
       variant={isFloating ? 'floating' : 'plain'}
-      accessibilityLabel={t('common.back')}
+      accessibilityLabel={accessibilityLabel ?? t('common.back')}
       onPress={onPress ?? (() => navigation.goBack())}
     />
   );

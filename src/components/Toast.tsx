@@ -60,8 +60,8 @@ function Toast({ message, tone }: ToastContent) {
   return (
     <View style={[styles.container, { top: top + spacing.md }]}>
       <FadeInView role="alert" accessible style={styles.toast}>
-        <Icon name={toneIcons[tone]} color={tone} />
-        <Text variant="label" style={styles.message}>
+        <Icon name={toneIcons[tone]} color="onPrimary" />
+        <Text variant="label" color="onPrimary" style={styles.message}>
           {message}
         </Text>
       </FadeInView>
@@ -85,9 +85,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radius.sheet,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
+    backgroundColor: colors.primary,
     boxShadow: shadows.floating,
   },
   message: { flexShrink: 1 },

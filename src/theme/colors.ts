@@ -20,7 +20,7 @@ export const lightColors = {
   errorTint: '#FFF8F8',
   warning: '#92400E',
   warningTint: '#FEF3C7',
-  backdrop: 'rgba(11, 19, 32, 0.5)',
+  backdrop: 'rgba(11, 19, 32, 0.36)',
   illustrationGlass: '#BFDBFE',
 };
 
@@ -47,7 +47,7 @@ export const darkColors: Colors = {
   errorTint: '#3B1418',
   warning: '#FBBF24',
   warningTint: '#451A03',
-  backdrop: 'rgba(0, 0, 0, 0.65)',
+  backdrop: 'rgba(0, 0, 0, 0.55)',
   illustrationGlass: '#152D5E',
 };
 

@@ -17,7 +17,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../../theme';
 import { SheetHandle } from '../sheet/SheetHandle';
 import { commonSheetProps } from '../sheet/sheetProps';
-import { SHEET_POSITIONS, type SheetPosition, useSheetPosition } from './sheetPosition';
+import {
+  INITIAL_SHEET_INDEX,
+  SHEET_POSITIONS,
+  type SheetPosition,
+  useSheetPosition,
+} from './sheetPosition';
 import { ThemedMap, type ThemedMapProps } from './ThemedMap';
 
 const COLLAPSED_SHEET_HEIGHT = 112;
@@ -39,8 +44,6 @@ interface MapSheetLayoutProps {
   /** The share of the layout's height that the sheet covers in the `half` position. */
   halfHeightRatio?: number;
   minHalfHeight?: number;
-  collapsedHeight?: number;
-  initialPosition?: SheetPosition;
   /** The sheet's content. Scroll it with `SheetList` or `BottomSheetScrollView`. */
   children: ReactNode;
 }
@@ -71,8 +74,6 @@ export function MapSheetLayout({
   backButton,
   halfHeightRatio = 0.47,
   minHalfHeight = 0,
-  collapsedHeight = COLLAPSED_SHEET_HEIGHT,
-  initialPosition = 'half',
   children,
 }: MapSheetLayoutProps) {
   const insets = useSafeAreaInsets();
@@ -81,7 +82,7 @@ export function MapSheetLayout({
   const sheetTop = useSharedValue(windowHeight);
   const [height, setHeight] = useState(windowHeight);
   const [overlayHeight, setOverlayHeight] = useState(0);
-  const { position, initialIndex, animatedIndex } = useSheetPosition(initialPosition);
+  const { position, animatedIndex } = useSheetPosition();
 
   const overlayTop = insets.top + spacing.sm;
   const expandedHeight =
@@ -89,16 +90,16 @@ export function MapSheetLayout({
   const halfHeight = Math.max(
     Math.round(height * halfHeightRatio),
     minHalfHeight,
-    collapsedHeight + MIN_SNAP_DISTANCE,
+    COLLAPSED_SHEET_HEIGHT + MIN_SNAP_DISTANCE,
   );
   const snapPoints = useMemo(
-    () => [collapsedHeight, halfHeight, expandedHeight],
-    [collapsedHeight, halfHeight, expandedHeight],
+    () => [COLLAPSED_SHEET_HEIGHT, halfHeight, expandedHeight],
+    [halfHeight, expandedHeight],
   );
 
   const paddingTop = overlayTop + overlayHeight;
   // The expanded sheet hides the map, which keeps the camera of the half position meanwhile.
-  const paddingBottom = position === 'collapsed' ? collapsedHeight : halfHeight;
+  const paddingBottom = position === 'collapsed' ? COLLAPSED_SHEET_HEIGHT : halfHeight;
   const padding = useMemo(
     () => ({ top: paddingTop, right: 0, bottom: paddingBottom, left: 0 }),
     [paddingTop, paddingBottom],
@@ -132,7 +133,7 @@ export function MapSheetLayout({
         <BottomSheet
           {...commonSheetProps}
           ref={sheetRef}
-          index={initialIndex}
+          index={INITIAL_SHEET_INDEX}
           snapPoints={snapPoints}
           animateOnMount={false}
           animatedIndex={animatedIndex}

@@ -6,16 +6,17 @@ export const SHEET_POSITIONS = ['collapsed', 'half', 'expanded'] as const;
 
 export type SheetPosition = (typeof SHEET_POSITIONS)[number];
 
+export const INITIAL_SHEET_INDEX = SHEET_POSITIONS.indexOf('half');
+
 const INDEX_TOLERANCE = 0.01;
 
 /**
  * Tracks the snap point at which a sheet last rested, from the `animatedIndex` that it is given.
  * The sheet's own `onChange` misses a drag that ends exactly on the top snap point.
  */
-export function useSheetPosition(initialPosition: SheetPosition) {
-  const initialIndex = SHEET_POSITIONS.indexOf(initialPosition);
-  const animatedIndex = useSharedValue<number>(initialIndex);
-  const [index, setIndex] = useState<number>(initialIndex);
+export function useSheetPosition() {
+  const animatedIndex = useSharedValue(INITIAL_SHEET_INDEX);
+  const [index, setIndex] = useState(INITIAL_SHEET_INDEX);
 
   useAnimatedReaction(
     () => {
@@ -29,5 +30,5 @@ export function useSheetPosition(initialPosition: SheetPosition) {
     },
   );
 
-  return { position: SHEET_POSITIONS[index], initialIndex, animatedIndex };
+  return { position: SHEET_POSITIONS[index], animatedIndex };
 }

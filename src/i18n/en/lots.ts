@@ -67,7 +67,7 @@ export const lots = {
       title: 'Bike parking',
       racks: 'Bike racks',
       lockers: 'Bike lockers',
-      both: 'Racks and lockers',
+      both: 'Racks, lockers',
       available: 'Available',
       none: 'None',
     },
@@ -84,6 +84,7 @@ export const lots = {
   departures: {
     title: 'Next departures · Scheduled',
     loading: 'Loading departures',
+    more: 'More departures',
     now: 'Now',
     spoken: 'Route {{route}} to {{headsign}}, {{time}}',
     spokenWait: '{{departure}}, in {{duration}}',

@@ -4,9 +4,8 @@ import { View } from 'react-native';
 
 import { Chip } from '../../components';
 import { useCachedResource } from '../../hooks/useCachedResource';
-import { useFormatter } from '../../hooks/useFormatter';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
-import { useNow } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useToday';
 import { airResource } from '../../store/cache/resources';
 import { createThemedStyles, radius } from '../../theme';
 import { aqiColors } from '../../theme/aqiColors';
@@ -18,7 +17,7 @@ export function TodayAqiChip() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasLargeText = useHasLargeText();
-  const today = useFormatter().getCalendarDate(useNow());
+  const today = useToday();
   const { data: forecasts } = useCachedResource(airResource);
   const forecast = forecasts?.find(({ forecastDate }) => forecastDate === today);
 

@@ -1,15 +1,14 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton, Button, Icon, Text, ThemedMap } from '../../components';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import type { Coordinate } from '../../lib/coordinate';
+import { useCoordinateLabel } from '../../hooks/useCoordinateLabel';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { MapMarker } from '../../services/map';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { labelCoordinate } from '../../store/labelCoordinate';
+import { useAppSelector } from '../../store/hooks';
 import { createThemedStyles, fixedColors, radius, shadows, spacing } from '../../theme';
 import { useChoosePlace } from './useChoosePlace';
 
@@ -20,27 +19,6 @@ const CLOSED_SCREEN_COUNT = 2;
 const NO_MARKERS: MapMarker[] = [];
 /** The panel overlaps the map's bottom edge. Equal top padding keeps the camera under the pin. */
 const MAP_PADDING = { top: radius.sheet, right: 0, bottom: radius.sheet, left: 0 };
-
-/** Returns the label of `coordinate`, or undefined while it is being looked up. */
-function useCoordinateLabel(coordinate: Coordinate | undefined): string | undefined {
-  const dispatch = useAppDispatch();
-  const [label, setLabel] = useState<string>();
-
-  useEffect(() => {
-    let isCurrent = true;
-    setLabel(undefined);
-    if (coordinate) {
-      dispatch(labelCoordinate(coordinate)).then(
-        (waypoint) => isCurrent && setLabel(waypoint.label),
-      );
-    }
-    return () => {
-      isCurrent = false;
-    };
-  }, [coordinate, dispatch]);
-
-  return label;
-}
 
 /** Chooses a point by moving the map under a fixed pin: the button alternative to a long press. */
 export function MapPickerScreen({ route }: RootScreenProps<'MapPicker'>) {

@@ -1,9 +1,10 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { IconButton, type MapSheetHandle, MapSheetLayout } from '../../components';
+import { BackButton, IconButton, type MapSheetHandle, MapSheetLayout } from '../../components';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { Coordinate } from '../../lib/coordinate';
 import type { TabScreenProps } from '../../navigation/routes';
@@ -39,6 +40,7 @@ export function TripScreen({ route, navigation }: TabScreenProps<'Trip'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
+  const isFocused = useIsFocused();
   const sheetRef = useRef<MapSheetHandle>(null);
   const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
   const [droppedPin, setDroppedPin] = useState<Coordinate>();
@@ -81,10 +83,8 @@ export function TripScreen({ route, navigation }: TabScreenProps<'Trip'>) {
         topOverlay={!rows && !isFormInSheet && form}
         backButton={
           rows && (
-            <IconButton
-              icon="chevron-left"
-              iconSize={30}
-              variant="floating"
+            <BackButton
+              isFloating
               accessibilityLabel={t('trip.steps.back')}
               onPress={() => dispatch(optionClosed())}
             />
@@ -124,8 +124,9 @@ export function TripScreen({ route, navigation }: TabScreenProps<'Trip'>) {
           )}
         </BottomSheetScrollView>
       </MapSheetLayout>
-      {isTimeSheetOpen && <TimeSheet onClose={() => setIsTimeSheetOpen(false)} />}
-      {droppedPin && (
+      {/* A modal would stay above the screen that an alert opens. */}
+      {isFocused && isTimeSheetOpen && <TimeSheet onClose={() => setIsTimeSheetOpen(false)} />}
+      {isFocused && droppedPin && (
         <DroppedPinSheet coordinate={droppedPin} onClose={() => setDroppedPin(undefined)} />
       )}
     </>

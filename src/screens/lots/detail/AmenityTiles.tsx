@@ -17,8 +17,9 @@ interface Amenity {
 }
 
 /** Whether the bike notes need a section of their own instead of the tile's caption. */
-export function hasLongBikeNotes({ bikeNotes }: Lot): boolean {
-  return bikeNotes !== null && bikeNotes.length > MAX_TILE_NOTE_LENGTH;
+export function hasBikeNotesSection({ bikeNotes, bikeRacks, bikeLockers }: Lot): boolean {
+  const isCaptionTaken = Boolean(bikeRacks && bikeLockers);
+  return bikeNotes ? isCaptionTaken || bikeNotes.length > MAX_TILE_NOTE_LENGTH : false;
 }
 
 function describeSpaces({ spaces }: Lot, t: TFunction): Amenity {
@@ -49,13 +50,20 @@ function describeLighting({ lighted }: Lot, t: TFunction): Amenity {
 
 function describeBikeParking(lot: Lot, t: TFunction): Amenity {
   const { bikeRacks, bikeLockers } = lot;
-  const shortNotes = hasLongBikeNotes(lot) ? null : lot.bikeNotes;
+  const shortNotes = hasBikeNotesSection(lot) ? null : lot.bikeNotes;
 
-  if (bikeRacks || bikeLockers) {
-    const singleKind = bikeRacks ? 'racks' : 'lockers';
+  if (bikeRacks && bikeLockers) {
     return {
       icon: 'bike',
-      title: t(`lots.detail.bike.${bikeRacks && bikeLockers ? 'both' : singleKind}`),
+      title: t('lots.detail.bike.title'),
+      caption: t('lots.detail.bike.both'),
+      isPresent: true,
+    };
+  }
+  if (bikeRacks || bikeLockers) {
+    return {
+      icon: 'bike',
+      title: t(`lots.detail.bike.${bikeRacks ? 'racks' : 'lockers'}`),
       caption: shortNotes || t('lots.detail.bike.available'),
       isPresent: true,
     };

@@ -1,14 +1,16 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { RequestFailure } from '../../../api/errors';
 import type { Lot, LotDeparture } from '../../../api/generated';
-import { Notice, SectionLabel, Skeleton, SkeletonBlock } from '../../../components';
+import { Button, Notice, SectionLabel, Skeleton, SkeletonBlock } from '../../../components';
 import { useNow } from '../../../hooks/useNow';
 import { spacing } from '../../../theme';
 import { DepartureRow } from './DepartureRow';
 
-const MAX_DEPARTURE_COUNT = 5;
+/** Few enough to leave the lot's notes in view. */
+const INITIAL_DEPARTURE_COUNT = 3;
 const SKELETON_ROWS = [0, 1, 2];
 
 interface DeparturesProps {
@@ -36,14 +38,27 @@ function DepartureSkeleton() {
 function DepartureList({ departures, failure, onRetry }: Omit<DeparturesProps, 'lot'>) {
   const { t } = useTranslation();
   const nowMs = useNow();
-  const upcoming = (departures ?? [])
-    .filter(({ departAt }) => Date.parse(departAt) >= nowMs)
-    .slice(0, MAX_DEPARTURE_COUNT);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const upcoming = (departures ?? []).filter(({ departAt }) => Date.parse(departAt) >= nowMs);
 
   if (upcoming.length > 0) {
-    return upcoming.map((departure, index) => (
-      <DepartureRow key={index} departure={departure} nowMs={nowMs} />
-    ));
+    const listed = isExpanded ? upcoming : upcoming.slice(0, INITIAL_DEPARTURE_COUNT);
+    return (
+      <>
+        {listed.map((departure, index) => (
+          <DepartureRow key={index} departure={departure} nowMs={nowMs} />
+        ))}
+        {listed.length < upcoming.length && (
+          <Button
+            isCompact
+            variant="plain"
+            label={t('lots.departures.more')}
+            onPress={() => setIsExpanded(true)}
+            style={styles.moreButton}
+          />
+        )}
+      </>
+    );
   }
   if (failure) {
     return (
@@ -89,6 +104,7 @@ export function Departures({ lot, ...listProps }: DeparturesProps) {
 }
 
 const styles = StyleSheet.create({
+  moreButton: { alignSelf: 'center', marginBottom: -spacing.md },
   notice: { marginTop: spacing.xs },
   carpoolNotice: { marginTop: spacing.sm },
   skeletonRow: {

@@ -12,10 +12,10 @@ import {
   RowSkeleton,
 } from '../../../components';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
+import { useToday } from '../../../hooks/useToday';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { createThemedStyles, spacing } from '../../../theme';
 import { createLotMarker } from '../map/markers';
-import { useToday } from '../useClosure';
 import { AmenityTiles } from './AmenityTiles';
 import { Departures } from './Departures';
 import { LotActions } from './LotActions';

@@ -5,7 +5,7 @@ import type { Lot } from '../../../api/generated';
 import { SectionLabel, Text } from '../../../components';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { spacing } from '../../../theme';
-import { hasLongBikeNotes } from './AmenityTiles';
+import { hasBikeNotesSection } from './AmenityTiles';
 
 export function LotNotes({ lot }: { lot: Lot }) {
   const { t } = useTranslation();
@@ -13,18 +13,18 @@ export function LotNotes({ lot }: { lot: Lot }) {
 
   return (
     <>
-      {hasLongBikeNotes(lot) && (
-        <>
-          <SectionLabel>{t('lots.detail.bike.title')}</SectionLabel>
-          <Text>{lot.bikeNotes}</Text>
-        </>
-      )}
       {lot.notes ? (
         <>
           <SectionLabel>{t('lots.detail.notes')}</SectionLabel>
           <Text>{lot.notes}</Text>
         </>
       ) : null}
+      {hasBikeNotesSection(lot) && (
+        <>
+          <SectionLabel>{t('lots.detail.bike.title')}</SectionLabel>
+          <Text>{lot.bikeNotes}</Text>
+        </>
+      )}
       <Text variant="caption" color="textMuted" style={styles.updatedAt}>
         {t('lots.lastUpdated', { time: formatDate(getCalendarDate(lot.updatedAt), 'withYear') })}
       </Text>

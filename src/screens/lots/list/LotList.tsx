@@ -34,7 +34,8 @@ export function LotList({ lots, onOpenLot }: LotListProps) {
   const count = visibleLots.length;
   const countText =
     scope === 'nearby' ? t('lots.nearbyCount', { count }) : t('lots.count', { count });
-  useAnnouncement(count > 0 ? countText : undefined);
+  const summary = count > 0 ? countText : undefined;
+  useAnnouncement(summary);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -42,7 +43,7 @@ export function LotList({ lots, onOpenLot }: LotListProps) {
 
   return (
     <>
-      <SheetHeader title={t('lots.title')} caption={isLocating ? t('lots.locating') : countText} />
+      <SheetHeader title={t('lots.title')} caption={isLocating ? t('lots.locating') : summary} />
       <LotFilters />
       <SheetList
         ref={listRef}

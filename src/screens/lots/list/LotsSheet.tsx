@@ -46,7 +46,7 @@ export function LotsSheet({ lots, onOpenLot }: LotsSheetProps) {
           illustration="parking"
           title={t('lots.empty.title')}
           message={t('lots.empty.message')}
-          secondaryAction={{ label: t('common.refresh'), onPress: lots.refresh }}
+          action={{ label: t('common.refresh'), onPress: lots.refresh }}
         />
       )}
     </BottomSheetScrollView>

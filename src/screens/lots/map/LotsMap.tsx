@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { type CameraTarget, IconButton, MapSheetLayout } from '../../../components';
 import { useRequestLocation } from '../../../hooks/useRequestLocation';
+import { useToday } from '../../../hooks/useToday';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { searchedPlaceCleared } from '../../../store/lots';
 import { selectOrigin, selectRanking, selectVisibleLots } from '../selectors';
-import { useToday } from '../useClosure';
 import { getCameraTarget } from './cameraTarget';
 import { createPinIndex, type Viewport } from './clusters';
 import { LotSearchBar } from './LotSearchBar';

@@ -47,5 +47,6 @@ export function createPlaceMarker({ label, lat, lng }: Waypoint): MapMarker {
     accessibilityLabel: label,
     content: <DestinationPin icon="map-marker" />,
     contentKey: 'place',
+    zIndex: 2,
   };
 }

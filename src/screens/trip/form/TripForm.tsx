@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Card, Chip, IconButton, SegmentedControl } from '../../../components';
-import { useFormatter } from '../../../hooks/useFormatter';
+import { Button, Card, IconButton, SegmentedControl } from '../../../components';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { accessChanged, endsSwapped, queryEdited } from '../../../store/trip/slice';
 import { planTrip } from '../../../store/trip/thunks';
 import { createThemedStyles, shadows, spacing } from '../../../theme';
 import { PointField } from './PointField';
+import { TimeChip } from './TimeChip';
 import { WheelchairToggle } from './WheelchairToggle';
 
 const accessSegments = [
@@ -21,13 +21,8 @@ export function TripForm({ onTimePress }: { onTimePress: () => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const formatter = useFormatter();
   const hasLargeText = useHasLargeText();
   const { start, end, time, access, isWheelchair } = useAppSelector((state) => state.trip.query);
-  const timeLabel =
-    time.mode === 'now'
-      ? t('trip.time.now')
-      : t(`trip.time.${time.mode}`, { time: formatter.formatDayAndTime(time.timeMs) });
 
   return (
     <View style={styles.form}>
@@ -56,14 +51,7 @@ export function TripForm({ onTimePress }: { onTimePress: () => void }) {
         />
       </Card>
       <View style={[styles.actions, hasLargeText && styles.wrappedActions]}>
-        <Chip
-          label={timeLabel}
-          icon="clock-outline"
-          trailingIcon={time.mode === 'now' ? 'chevron-down' : undefined}
-          isFloating
-          onPress={onTimePress}
-          style={styles.timeChip}
-        />
+        <TimeChip time={time} onPress={onTimePress} />
         <WheelchairToggle
           isOn={isWheelchair}
           onChange={(isOn) => dispatch(queryEdited({ isWheelchair: isOn }))}
@@ -92,7 +80,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     pointerEvents: 'box-none',
   },
   wrappedActions: { flexWrap: 'wrap' },
-  timeChip: { flexShrink: 1 },
   planButton: { marginLeft: 'auto', boxShadow: shadows.floating },
   widePlanButton: { flexGrow: 1 },
 }));

@@ -1,13 +1,11 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, ModalSheet } from '../../../components';
+import { useCoordinateLabel } from '../../../hooks/useCoordinateLabel';
 import type { Coordinate } from '../../../lib/coordinate';
 import { useAppDispatch } from '../../../store/hooks';
-import { labelCoordinate } from '../../../store/labelCoordinate';
 import { placeChosen } from '../../../store/places';
-import { pointLabeled } from '../../../store/trip/slice';
 import { spacing } from '../../../theme';
 
 interface DroppedPinSheetProps {
@@ -19,14 +17,7 @@ interface DroppedPinSheetProps {
 export function DroppedPinSheet({ coordinate, onClose }: DroppedPinSheetProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [label, setLabel] = useState<string>(t('trip.map.droppedPin'));
-
-  useEffect(() => {
-    dispatch(labelCoordinate(coordinate)).then((waypoint) => {
-      setLabel(waypoint.label);
-      dispatch(pointLabeled({ ...coordinate, label: waypoint.label }));
-    });
-  }, [coordinate, dispatch]);
+  const label = useCoordinateLabel(coordinate) ?? t('places.droppedPin');
 
   function choosePoint(purpose: 'tripStart' | 'tripEnd') {
     dispatch(placeChosen({ purpose, waypoint: { ...coordinate, label } }));

@@ -18,7 +18,7 @@ const pins = {
 /** The positions of the pins, each of which is optional. */
 export type PinPositions = { [Id in keyof typeof pins]?: Coordinate & { name?: string } };
 
-export function createPinMarkers(positions: PinPositions, { colorScheme }: Theme): MapMarker[] {
+export function createPinMarkers(positions: PinPositions): MapMarker[] {
   return (Object.keys(pins) as (keyof typeof pins)[]).flatMap((id) => {
     const position = positions[id];
     if (!position) {
@@ -29,7 +29,7 @@ export function createPinMarkers(positions: PinPositions, { colorScheme }: Theme
       id,
       coordinate: { lat: position.lat, lng: position.lng },
       accessibilityLabel: i18n.t(`trip.map.${id}`, { name: position.name ?? '' }),
-      contentKey: colorScheme,
+      contentKey: id,
     };
   });
 }

@@ -2,12 +2,12 @@ import { useMemo } from 'react';
 
 import type { RouteOption } from '../../../api/generated';
 import type { CameraTarget } from '../../../components';
+import { useCachedLot } from '../../../hooks/useCachedLot';
 import type { Coordinate } from '../../../lib/coordinate';
 import { useAppSelector } from '../../../store/hooks';
 import { DEVICE_LOCATION } from '../../../store/trip/query';
 import { useTheme } from '../../../theme';
 import type { TimelineRow } from '../steps/timeline';
-import { useLot } from '../useLot';
 import { createRouteLines, decodePolyline, listRowCoordinates } from './routeGeometry';
 import { createPinMarkers, createStopMarkers } from './tripMarkers';
 
@@ -45,14 +45,14 @@ export function useTripMap({ option, focusedRow, droppedPin, isMostlyCovered }: 
   const theme = useTheme();
   const start = useEndPosition('start');
   const end = useEndPosition('end');
-  const viaLot = useLot(useAppSelector((state) => state.trip.query.via?.lotId));
+  const viaLot = useCachedLot(useAppSelector((state) => state.trip.query.via?.lotId));
   const optionLot = option?.steps.find(({ from }) => from.lotId)?.from;
   const lot = optionLot ?? viaLot;
 
   const markers = useMemo(
     () => [
       ...(option ? createStopMarkers(option, theme) : []),
-      ...createPinMarkers({ start, lot, end, droppedPin }, theme),
+      ...createPinMarkers({ start, lot, end, droppedPin }),
     ],
     [option, start, lot, end, droppedPin, theme],
   );

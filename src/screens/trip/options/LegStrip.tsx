@@ -47,7 +47,13 @@ export function LegStrip({ option }: { option: RouteOption }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  strip: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  strip: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
   leg: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   streetLeg: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   parkBadge: {

@@ -31,13 +31,18 @@ export function OptionCaption({ option, countdown, details }: OptionCaptionProps
     findDayLabel(option, formatter),
   ]);
 
+  const detailText = writtenNotation.join(details);
+  if (!timing && !detailText) {
+    return null;
+  }
+
   return (
     <Text variant="caption" color="textMuted">
       <Text variant="caption" weight="bold" color={getTimingColor(countdown)}>
         {timing}
       </Text>
-      {timing && ' · '}
-      {writtenNotation.join(details)}
+      {timing && detailText && ' · '}
+      {detailText}
     </Text>
   );
 }

@@ -1,14 +1,16 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { RouteOption } from '../../../api/generated';
 import { Card, Tag, Text } from '../../../components';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { findParkStep } from '../../../store/trip/parking';
 import { spacing } from '../../../theme';
 import { Duration } from './Duration';
 import { LegStrip } from './LegStrip';
 import { OptionCaption } from './OptionCaption';
-import { describeOption, formatTimeRange, listCardDetails } from './optionText';
+import { describeOption, describeTransfers, formatTimeRange } from './optionText';
 import { findCountdown, getDurationMinutes } from './optionTiming';
 
 interface OptionCardProps {
@@ -16,6 +18,16 @@ interface OptionCardProps {
   nowMs: number;
   isSelected: boolean;
   onPress: () => void;
+}
+
+/** Names the lot where `option` parks, or else the stop where its first ride starts. */
+function findBoardingLabel(option: RouteOption, t: TFunction): string | undefined {
+  const parkStep = findParkStep(option);
+  if (parkStep) {
+    return t('trip.options.parkAt', { lot: parkStep.to.name });
+  }
+  const firstRide = option.steps.find(({ transit }) => transit);
+  return firstRide && t('trip.options.boardAt', { stop: firstRide.from.name });
 }
 
 export function OptionCard({ option, nowMs, isSelected, onPress }: OptionCardProps) {
@@ -36,8 +48,17 @@ export function OptionCard({ option, nowMs, isSelected, onPress }: OptionCardPro
         </Text>
         <Duration minutes={getDurationMinutes(option)} variant="sheetTitle" />
       </View>
-      <LegStrip option={option} />
-      <OptionCaption option={option} countdown={countdown} details={listCardDetails(option)} />
+      <View style={styles.legs}>
+        <LegStrip option={option} />
+        <Text variant="caption" color="textMuted">
+          {describeTransfers(option)}
+        </Text>
+      </View>
+      <OptionCaption
+        option={option}
+        countdown={countdown}
+        details={[findBoardingLabel(option, t)]}
+      />
       {option.hasAfternoonReturn === false && (
         <View style={styles.warning}>
           <Tag label={t('trip.parking.noAfternoonReturn')} icon="alert" tone="warning" />
@@ -55,6 +76,13 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
+  },
+  legs: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 6,
   },
   warning: { alignItems: 'flex-start' },
 });

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { getModeIcon, Icon, Text, Touchable } from '../../../components';
+import { useCachedLot } from '../../../hooks/useCachedLot';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useOpenLink } from '../../../hooks/useOpenLink';
 import { createThemedStyles, radius, spacing } from '../../../theme';
 import { writtenNotation } from '../formatting';
-import { useLot } from '../useLot';
 import { Rail } from './Rail';
 import { RideDetails } from './RideDetails';
 import { StepLink } from './StepLink';
@@ -31,7 +31,7 @@ export function StepRow({ row, isFocused, onPress }: StepRowProps) {
   const hasLargeText = useHasLargeText();
   const { fontScale } = useWindowDimensions();
   const { step } = row;
-  const lot = useLot(step.from.lotId);
+  const lot = useCachedLot(step.from.lotId);
   const time = formatter.formatInstant(row.at, 'h:mm');
 
   return (
