@@ -20,6 +20,9 @@ declare const CLOCK_OFFSET_MS: number;
 
 const API_URL = `${window.location.origin}/api`;
 
+/** The simulated rider starts a few kilometers northwest of the loaded region's center. */
+const START_OFFSET_DEGREES = { lat: 0.02, lng: -0.03 };
+
 export interface PermissionRequest {
   name: PermissionName;
   onAnswer: (answer: 'granted' | 'denied') => void;
@@ -41,11 +44,14 @@ async function fetchRegionCenter(): Promise<Coordinate | null> {
 export async function createPreviewDevice(settings: PreviewSettings) {
   const usesFixtures = settings.api === 'fixture';
   const regionCenter = usesFixtures ? null : await fetchRegionCenter();
-  const suburb = regionCenter && { lat: regionCenter.lat + 0.02, lng: regionCenter.lng - 0.06 };
+  const startLocation = regionCenter && {
+    lat: regionCenter.lat + START_OFFSET_DEGREES.lat,
+    lng: regionCenter.lng + START_OFFSET_DEGREES.lng,
+  };
 
   const scenario = createObservable<Scenario>({
     ...settings,
-    location: settings.location ?? suburb ?? FIXTURE_DEVICE_LOCATION,
+    location: settings.location ?? startLocation ?? FIXTURE_DEVICE_LOCATION,
   });
   const clock = createFakeClock(
     settings.now ? Date.parse(settings.now) : Date.now() + CLOCK_OFFSET_MS,

@@ -11,14 +11,20 @@ import { PhoneFrame } from './phone/PhoneFrame';
 import { cancelClicksAfterDrag, preventClippedViewScrolling } from './phoneInput';
 import { applyPhoneMetrics } from './phoneMetrics';
 import { readSettings } from './settings';
+import { waitForServer } from './waitForServer';
 
 const settings = readSettings();
 applyPhoneMetrics(settings);
 cancelClicksAfterDrag();
 preventClippedViewScrolling();
+
+const root = createRoot(document.getElementById('root')!);
+if (settings.api === 'server') {
+  await waitForServer(root);
+}
 const device = await createPreviewDevice(settings);
 
-createRoot(document.getElementById('root')!).render(
+root.render(
   <>
     <PhoneFrame device={device} />
     <ScenarioPanel device={device} />

@@ -64,3 +64,13 @@
   font-size: 13px;
   overflow-wrap: anywhere;
 }
+
+#server-notice {
+  margin-top: 30vh;
+  color: #111827;
+  text-align: center;
+}
+
+#server-notice h1 {
+  font: 22px Figtree-ExtraBold;
+}

@@ -177,6 +177,7 @@ body > div[style*='safe-area-inset'] {
 }
 
 /* A phone detaches an inactive screen. The web only covers it, which leaves it in the tab order. */
-#phone [aria-hidden='true']:has([tabindex='0']) {
-  visibility: hidden;
+#phone [aria-hidden='true']:has([tabindex='0']),
+#phone [aria-hidden='true']:has([tabindex='0']) * {
+  visibility: hidden !important;
 }

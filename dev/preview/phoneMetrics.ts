@@ -3,13 +3,19 @@ import { Dimensions } from 'react-native';
 import type { PreviewSettings } from './settings';
 
 const phones = {
-  390: { width: 390, height: 844, topInset: 47, bottomInset: 34 },
-  320: { width: 320, height: 640, topInset: 24, bottomInset: 16 },
+  390: { width: 390, maxHeight: 844, topInset: 47, bottomInset: 34 },
+  320: { width: 320, maxHeight: 640, topInset: 24, bottomInset: 16 },
 };
+
+/** In a short window the phone shrinks down to this height, to keep its tab bar in view. */
+const MIN_PHONE_HEIGHT = 600;
+const WINDOW_MARGIN = 12;
 
 /** Makes React Native and the style sheet use the simulated phone's size instead of the page's. */
 export function applyPhoneMetrics(settings: PreviewSettings) {
-  const { width, height, topInset, bottomInset } = phones[settings.width];
+  const { width, maxHeight, topInset, bottomInset } = phones[settings.width];
+  const availableHeight = window.innerHeight - 2 * WINDOW_MARGIN;
+  const height = Math.min(maxHeight, Math.max(availableHeight, MIN_PHONE_HEIGHT));
   const fontScale = Number(settings.textScale) / 100;
 
   const { style } = document.documentElement;

@@ -9,7 +9,8 @@ import {
 } from 'react';
 
 import type { MapViewProps } from '../../../src/services/map';
-import { basemapColors, BasemapLayer } from './basemapLayer';
+import { BasemapLayer } from './basemapLayer';
+import { basemapColors } from './basemapStyle';
 import { fitCoordinates, getCamera, moveCamera, toCoordinate } from './camera';
 import { LeafletMarker } from './LeafletMarker';
 import { addLongPressListener } from './longPress';
@@ -75,6 +76,7 @@ export function LeafletMapView({
       minZoom: 3,
       maxZoom: 18,
       zoomSnap: 0.25,
+      fadeAnimation: false,
       zoomControl: false,
       attributionControl: false,
     });

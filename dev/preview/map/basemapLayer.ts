@@ -2,43 +2,11 @@ import L from 'leaflet';
 
 import type { Basemap } from '../../../src/api/generated';
 import type { ColorScheme } from '../../../src/theme';
-
-type Feature = Basemap['features'][number];
-type FeatureKind = Feature['properties']['kind'];
+import { basemapColors, type BasemapColors, type Feature, getLineWidth } from './basemapStyle';
+import { drawStreetNames, type NamedStreet, STREET_NAME_FONT } from './streetNames';
 
 const TILE_SIZE = 512;
 const PIXEL_RATIO = 2;
-
-export const basemapColors: Record<ColorScheme, Record<FeatureKind | 'land', string>> = {
-  light: {
-    land: '#EBEFF4',
-    water: '#B5D3F0',
-    park: '#D5EBD5',
-    highway: '#C9D2E0',
-    major: '#FFFFFF',
-    minor: '#FFFFFF',
-    path: '#F8FAFC',
-  },
-  dark: {
-    land: '#172133',
-    water: '#0B1626',
-    park: '#173A2A',
-    highway: '#3A4E6E',
-    major: '#2C3B57',
-    minor: '#222F46',
-    path: '#1E2A3F',
-  },
-};
-
-/** Line widths in pixels at zoom 12. */
-const lineWidths: Record<FeatureKind, number> = {
-  water: 2,
-  park: 1,
-  highway: 3,
-  major: 2.2,
-  minor: 0.9,
-  path: 0.4,
-};
 
 async function fetchFeatures(bounds: L.LatLngBounds, zoom: number): Promise<Feature[]> {
   const query = new URLSearchParams({ bbox: bounds.toBBoxString(), zoom: `${zoom}` });
@@ -46,31 +14,46 @@ async function fetchFeatures(bounds: L.LatLngBounds, zoom: number): Promise<Feat
   return response.ok ? ((await response.json()) as Basemap).features : [];
 }
 
-function drawFeature(
-  context: CanvasRenderingContext2D,
-  { geometry, properties }: Feature,
-  zoom: number,
-  colorScheme: ColorScheme,
-  tileOrigin: L.Point,
-) {
-  const path = new Path2D();
+/** Returns the lines or rings of `feature` in pixels from the top left corner of `tile`. */
+function projectFeature({ geometry }: Feature, tile: L.Coords): L.Point[][] {
   const lines = geometry.type === 'Polygon' ? geometry.coordinates : [geometry.coordinates];
-  for (const line of lines) {
-    line.forEach(([lng, lat], index) => {
-      const { x, y } = L.CRS.EPSG3857.latLngToPoint(L.latLng(lat, lng), zoom).subtract(tileOrigin);
-      path[index === 0 ? 'moveTo' : 'lineTo'](x, y);
-    });
-  }
+  const tileOrigin = tile.multiplyBy(TILE_SIZE);
+  return lines.map((line) =>
+    line.map(([lng, lat]) =>
+      L.CRS.EPSG3857.latLngToPoint(L.latLng(lat, lng), tile.z).subtract(tileOrigin),
+    ),
+  );
+}
 
-  const color = basemapColors[colorScheme][properties.kind];
-  if (geometry.type === 'Polygon') {
-    context.fillStyle = color;
-    context.fill(path, 'evenodd');
-  } else {
-    context.strokeStyle = color;
-    context.lineWidth = lineWidths[properties.kind] * 1.5 ** (zoom - 12);
-    context.stroke(path);
+function drawTile(
+  context: CanvasRenderingContext2D,
+  features: Feature[],
+  tile: L.Coords,
+  colors: BasemapColors,
+) {
+  const streets: NamedStreet[] = [];
+  for (const feature of features) {
+    const { kind, name } = feature.properties;
+    const lines = projectFeature(feature, tile);
+    const path = new Path2D();
+    for (const line of lines) {
+      line.forEach(({ x, y }, index) => path[index === 0 ? 'moveTo' : 'lineTo'](x, y));
+    }
+
+    if (feature.geometry.type === 'Polygon') {
+      context.fillStyle = colors[kind];
+      context.fill(path, 'evenodd');
+    } else {
+      context.strokeStyle = colors[kind];
+      context.lineWidth = getLineWidth(kind, tile.z);
+      context.stroke(path);
+      if (name) {
+        streets.push({ name, points: lines[0] });
+      }
+    }
   }
+  // The largest roads are painted last, and are named first.
+  drawStreetNames(context, streets.reverse(), TILE_SIZE, colors);
 }
 
 /** Draws the server's streets, water and parks on canvas tiles. */
@@ -95,11 +78,9 @@ export class BasemapLayer extends L.GridLayer {
       L.CRS.EPSG3857.pointToLatLng(tileOrigin.add([TILE_SIZE, TILE_SIZE]), tile.z),
     );
 
-    fetchFeatures(bounds, tile.z).then(
-      (features) => {
-        for (const feature of features) {
-          drawFeature(context, feature, tile.z, this.colorScheme, tileOrigin);
-        }
+    Promise.all([fetchFeatures(bounds, tile.z), document.fonts.load(STREET_NAME_FONT)]).then(
+      ([features]) => {
+        drawTile(context, features, tile, basemapColors[this.colorScheme]);
         done(undefined, canvas);
       },
       (error: Error) => done(error, canvas),

@@ -1,7 +1,7 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import { useEffect, useState } from 'react';
 
-import { createFormatter } from '../../../src/i18n/formatter';
+import { formatInZone } from '../../../src/i18n/formatter';
 import { fixtureProgram } from '../../fixtures/program';
 import type { PreviewDevice } from '../createPreviewDevice';
 import { useObservable } from '../useObservable';
@@ -23,7 +23,7 @@ export function SystemBars({ device }: { device: PreviewDevice }) {
   return (
     <>
       <div className="status-bar" aria-hidden>
-        <time>{createFormatter(fixtureProgram.timeZone, clock).formatInstant(nowMs, 'h:mm')}</time>
+        <time>{formatInZone(nowMs, 'h:mm', fixtureProgram.timeZone)}</time>
         {(network === 'online' ? ONLINE_ICONS : OFFLINE_ICONS).map((name) => (
           <MaterialDesignIcons key={name} name={name} size={16} color="white" />
         ))}
