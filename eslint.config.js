@@ -25,6 +25,13 @@ const developmentImports = {
   message: 'The app does not import development or server code. Entry points pass in services.',
 };
 
+/** React Native's configuration applies its TypeScript settings to `.ts` and `.tsx` files only. */
+function includeModuleExtension(config) {
+  return config.files?.includes('**/*.ts')
+    ? { ...config, files: [...config.files, '**/*.mts'] }
+    : config;
+}
+
 function restrictImports(...patterns) {
   return { 'no-restricted-imports': ['error', { patterns }] };
 }
@@ -43,9 +50,9 @@ module.exports = [
       'src/api/generated.ts',
     ],
   },
-  ...reactNativeConfig,
+  ...reactNativeConfig.map(includeModuleExtension),
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{mts,ts,tsx}'],
     rules: {
       '@typescript-eslint/consistent-type-imports': ['error', { disallowTypeAnnotations: false }],
       '@typescript-eslint/no-explicit-any': 'error',

@@ -6,20 +6,33 @@ const UNCOMPILED_PACKAGES = [
   'react-native',
   '@react-native',
   '@react-navigation',
+  '@formatjs',
   '@gorhom',
   '@shopify',
   '@notifee',
-  '@reduxjs',
   'react-redux',
   'immer',
   'uuid',
   'supercluster',
   'kdbush',
-  'msw',
-  '@mswjs',
   '@open-draft',
   'rettime',
   'until-async',
+];
+
+/** Reading a global through Jest's sandbox is slow, and React reads these for every element. */
+const INJECTED_GLOBALS = [
+  'Array',
+  'Error',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Set',
+  'String',
+  'Symbol',
+  'WeakMap',
+  'process',
 ];
 
 function createProject(platform) {
@@ -31,11 +44,17 @@ function createProject(platform) {
     resolver: '<rootDir>/dev/testing/resolver.js',
     setupFiles: ['<rootDir>/dev/testing/setup.js'],
     transform: { '\\.mjs$': 'babel-jest' },
-    transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
+    transformIgnorePatterns: [
+      `node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
+      // Already compiled, and the slowest file to transform.
+      'ReactFabric-dev',
+    ],
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
   };
 }
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  maxWorkers: '100%',
   testTimeout: 60_000,
 };

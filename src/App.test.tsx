@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeMap } from '../dev/fakes/map';
 import { advanceTime, renderApp } from '../dev/testing/renderApp';
+import { openMoreEntry } from './screens/more/testing/openMoreEntry';
 import type { MapViewProps } from './services/map';
 
 test('opens on the first of the five tabs', async () => {
@@ -40,4 +41,17 @@ test('recovers from a render error', async () => {
   await app.user.press(screen.getByRole('button', { name: 'Restart Lotline' }));
 
   expect(await screen.findByText('Willow Lawn')).toBeOnTheScreen();
+});
+
+test('stops sending when it is unmounted in a process that stays alive', async () => {
+  const app = await renderApp({ scenario: { apiBehavior: 'fail' } });
+  await openMoreEntry(app, 'Feedback');
+  fireEvent.changeText(screen.getByLabelText('Message'), 'Map is slow to load');
+  await app.user.press(screen.getByRole('button', { name: 'Send' }));
+  await screen.findByText(/Trying again at/);
+
+  screen.unmount();
+  await advanceTime(60_000);
+
+  expect(app.fixtureApi.listRequests('/feedback')).toHaveLength(1);
 });

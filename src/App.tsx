@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmDialogProvider } from './components/ConfirmDialog';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { ToastProvider } from './components/Toast';
+import { FormatterProvider } from './i18n/FormatterProvider';
 import { i18n } from './i18n/i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './services/services';
@@ -22,9 +23,11 @@ export function App({ services }: { services: Services }) {
               <ThemeProvider>
                 <ErrorBoundary onError={() => services.splash.hide()}>
                   <ToastProvider>
-                    <ConfirmDialogProvider>
-                      <RootNavigator />
-                    </ConfirmDialogProvider>
+                    <FormatterProvider>
+                      <ConfirmDialogProvider>
+                        <RootNavigator />
+                      </ConfirmDialogProvider>
+                    </FormatterProvider>
                   </ToastProvider>
                 </ErrorBoundary>
               </ThemeProvider>

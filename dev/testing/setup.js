@@ -6,6 +6,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// React captures a stack trace for every element, and Jest raises the depth to 100 frames.
+Error.stackTraceLimit = 6;
+
 // The preset's default window has 200% text.
 const phoneSize = { width: 390, height: 844, scale: 3, fontScale: 1 };
 require('react-native').Dimensions.set({ window: phoneSize, screen: phoneSize });

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createPost } from '../../dev/fixtures/news';
-import { advanceTime, renderApp } from '../../dev/testing/renderApp';
-import { openMoreEntry, type TestApp } from '../screens/more/testing/openMoreEntry';
+import { advanceTime, renderApp, type TestApp } from '../../dev/testing/renderApp';
+import { openMoreEntry } from '../screens/more/testing/openMoreEntry';
 
 async function renderSubscribedApp(switchName: string) {
   const app = await renderApp();
@@ -126,4 +126,16 @@ test('does not listen in the background', async () => {
   await app.setAppState('background');
 
   expect(app.fakes.push.isListening).toBe(false);
+});
+
+test('a tap hides a sheet that is open on another tab', async () => {
+  const app = await renderApp();
+  await app.openTab('Trip');
+  await app.user.press(screen.getByRole('button', { name: 'Depart now' }));
+
+  await act(async () => app.fakes.push.emitTap({ type: 'air' }));
+
+  expect(
+    screen.queryByText('When are you traveling?', { includeHiddenElements: true }),
+  ).not.toBeOnTheScreen();
 });

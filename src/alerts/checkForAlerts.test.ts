@@ -1,5 +1,5 @@
-import { advanceTime, createTestDevice, type TestDeviceOptions } from '../../dev/testing/renderApp';
-import { createAppStore } from '../store/store';
+import { createTestDevice, type TestDeviceOptions } from '../../dev/testing/createTestDevice';
+import { launchStore } from '../../dev/testing/launchStore';
 import { checkForAlerts } from './checkForAlerts';
 import { PollingPushService } from './polling/PollingPushService';
 import { turnOnAlerts } from './preferences';
@@ -13,10 +13,9 @@ function createPollingDevice(options?: TestDeviceOptions) {
 /** A device on which the rider turned on air alerts in an earlier run of the app. */
 async function createSubscribedDevice(options?: TestDeviceOptions) {
   const device = createPollingDevice(options);
-  const { store, rehydration } = createAppStore(device.services);
-  await rehydration;
+  const store = await launchStore(device.services);
   await store.dispatch(turnOnAlerts('airQuality'));
-  await advanceTime(100);
+  await jest.advanceTimersByTimeAsync(100);
   jest.clearAllTimers();
   return device;
 }
@@ -74,7 +73,7 @@ test("does not write the app's stored state", async () => {
   const setItem = jest.spyOn(services.storage, 'setItem');
 
   await checkForAlerts(services);
-  await advanceTime(100);
+  await jest.advanceTimersByTimeAsync(100);
 
   expect(setItem).not.toHaveBeenCalled();
 });

@@ -1,14 +1,13 @@
 import type { Scenario } from '../../dev/fakes/scenario';
-import { createTestDevice } from '../../dev/testing/renderApp';
-import { createAppStore } from '../store/store';
+import { createTestDevice } from '../../dev/testing/createTestDevice';
+import { launchStore } from '../../dev/testing/launchStore';
 import { REQUEST_TIMEOUT_MS } from './baseApi';
 import { getRequestFailure } from './errors';
 import { api } from './generated';
 
 async function requestLots(scenario: Partial<Scenario> = {}) {
   const { services, fixtureApi } = createTestDevice({ scenario });
-  const { store, rehydration } = createAppStore(services);
-  await rehydration;
+  const store = await launchStore(services);
 
   const request = store.dispatch(api.endpoints.listLots.initiate());
   await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);

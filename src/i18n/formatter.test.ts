@@ -1,8 +1,8 @@
 import { createFormatter, formatDistance, formatDuration, formatSpokenDuration } from './formatter';
 
-// The device is in New York, where this is 11:30 PM on October 26. In UTC it is October 27.
-const clock = { now: () => Date.parse('2026-10-27T03:30:00Z') };
-const newYork = createFormatter('America/New_York', clock);
+// The device is in New York.
+const TODAY = '2026-10-26';
+const newYork = createFormatter('America/New_York', TODAY);
 
 test('formats a distance in miles with one decimal', () => {
   expect(formatDistance(3000)).toBe('1.9 mi');
@@ -17,9 +17,18 @@ test.each([
 });
 
 test("names the program's zone when the device is in another", () => {
-  const chicago = createFormatter('America/Chicago', clock);
+  const chicago = createFormatter('America/Chicago', TODAY);
 
   expect(chicago.formatTime('2026-10-26T12:00:00Z')).toBe('7:00 AM CDT');
+});
+
+test('follows the name of the zone across the end of daylight saving time', () => {
+  const { formatTime } = createFormatter('America/Denver', TODAY);
+
+  expect(['2026-11-01T07:30:00Z', '2026-11-01T08:30:00Z'].map(formatTime)).toEqual([
+    '1:30 AM MDT',
+    '1:30 AM MST',
+  ]);
 });
 
 test.each([
@@ -32,7 +41,7 @@ test.each([
 });
 
 test('does not shift a calendar date by the time zone', () => {
-  expect(createFormatter('Pacific/Honolulu', clock).formatDate('2026-11-01', 'long')).toBe(
+  expect(createFormatter('Pacific/Honolulu', TODAY).formatDate('2026-11-01', 'long')).toBe(
     'Sunday, November 1',
   );
 });

@@ -1,7 +1,6 @@
 import { tz, tzName, tzOffset } from '@date-fns/tz';
 import { differenceInCalendarDays, format, isSameYear, parseISO } from 'date-fns';
 
-import type { Clock } from '../services/device';
 import { i18n } from './i18n';
 
 const METERS_PER_MILE = 1609.344;
@@ -11,7 +10,7 @@ const MINUTES_PER_HOUR = 60;
 export type Instant = number | string;
 
 /** `yyyy-MM-dd`, without a time or a zone. */
-export type CalendarDate = string;
+type CalendarDate = string;
 
 const datePatterns = {
   short: { sameYear: 'MMM d', otherYear: 'MMM d, yyyy' },
@@ -67,35 +66,48 @@ export function formatSpokenDuration(durationMinutes: number): string {
   return joinDuration(durationMinutes, 'spokenHours', 'spokenMinutes');
 }
 
+export function formatInZone(instant: Instant, pattern: string, timeZone: string): string {
+  return format(new Date(instant), pattern, { in: tz(timeZone) });
+}
+
+export function getCalendarDate(instant: Instant, timeZone: string): CalendarDate {
+  return formatInZone(instant, 'yyyy-MM-dd', timeZone);
+}
+
 /** Returns date and time functions that work in `timeZone`, whatever the device's zone. */
-export function createFormatter(timeZone: string, clock: Clock) {
+export function createFormatter(timeZone: string, today: CalendarDate) {
+  // `tzName` builds an `Intl.DateTimeFormat`, which takes the polyfill several milliseconds.
+  const zoneNamesByOffset: Partial<Record<number, string>> = {};
+
   /** Applies a date-fns `pattern`. */
   function formatInstant(instant: Instant, pattern: string): string {
-    return format(new Date(instant), pattern, { in: tz(timeZone) });
-  }
-
-  function getCalendarDate(instant: Instant): CalendarDate {
-    return formatInstant(instant, 'yyyy-MM-dd');
+    return formatInZone(instant, pattern, timeZone);
   }
 
   /** Returns 0 for today, 1 for tomorrow and -1 for yesterday. */
   function getDayOffset(date: CalendarDate): number {
-    return differenceInCalendarDays(parseISO(date), parseISO(getCalendarDate(clock.now())));
+    return differenceInCalendarDays(parseISO(date), parseISO(today));
   }
 
   /** "6:52 AM", or "6:52 AM EDT" when the device's offset differs. */
   function formatTime(instant: Instant): string {
     const date = new Date(instant);
     const time = formatInstant(instant, 'h:mm a');
-    const hasDeviceOffset = tzOffset(timeZone, date) === -date.getTimezoneOffset();
-    return hasDeviceOffset ? time : `${time} ${tzName(timeZone, date, 'short')}`;
+    const offsetMinutes = tzOffset(timeZone, date);
+    if (offsetMinutes === -date.getTimezoneOffset()) {
+      return time;
+    }
+    zoneNamesByOffset[offsetMinutes] ??= tzName(timeZone, date, 'short');
+    return `${time} ${zoneNamesByOffset[offsetMinutes]}`;
   }
 
   /** "Jan 8", "Fri, Jan 8", "Friday, January 8" or "Jan 8, 2027". Another year is always named. */
   function formatDate(date: CalendarDate, style: DateStyle = 'short'): string {
     const { sameYear, otherYear } = datePatterns[style];
-    const today = parseISO(getCalendarDate(clock.now()));
-    return format(parseISO(date), isSameYear(parseISO(date), today) ? sameYear : otherYear);
+    return format(
+      parseISO(date),
+      isSameYear(parseISO(date), parseISO(today)) ? sameYear : otherYear,
+    );
   }
 
   /** "Today", "Tomorrow", "Yesterday", or else the date in `style`. */
@@ -106,7 +118,7 @@ export function createFormatter(timeZone: string, clock: Clock) {
 
   /** "6:12 AM" today, else "tomorrow at 6:12 AM" or "Fri, Jan 8 at 6:12 AM". */
   function formatDayAndTime(instant: Instant): string {
-    const date = getCalendarDate(instant);
+    const date = getCalendarDate(instant, timeZone);
     const time = formatTime(instant);
     const key = relativeDayKeys[getDayOffset(date)];
     if (key === 'today') {
@@ -119,12 +131,13 @@ export function createFormatter(timeZone: string, clock: Clock) {
 
   return {
     timeZone,
+    today,
     formatDate,
     formatDayAndTime,
     formatInstant,
     formatRelativeDate,
     formatTime,
-    getCalendarDate,
+    getCalendarDate: (instant: Instant) => getCalendarDate(instant, timeZone),
     getDayOffset,
   };
 }

@@ -1,7 +1,7 @@
 import type { Lot } from '../api/generated';
 import { type Coordinate, getDistanceMeters } from './coordinate';
 
-export const NEARBY_RADIUS_METERS = 40_000;
+const NEARBY_RADIUS_METERS = 40_000;
 export const LARGE_LOT_SPACE_COUNT = 50;
 
 const nameCollator = new Intl.Collator('en', { numeric: true });

@@ -8,7 +8,7 @@ export interface MapMarker {
   accessibilityLabel: string;
   /** Centered on `coordinate`. */
   content: ReactNode;
-  /** The native map draws `content` once per value, so it must change when the appearance does. */
+  /** The native map draws `content` again only when this value or the color scheme changes. */
   contentKey: string;
   zIndex?: number;
 }

@@ -3,23 +3,24 @@ import { Provider } from 'react-redux';
 
 import { useServices } from '../services/ServicesContext';
 import { observeLifecycle } from './observeLifecycle';
-import { createAppStore } from './store';
+import { type AppStore, createAppStore } from './store';
 
 /** Renders nothing until the stored state is restored. The splash screen covers that time. */
 export function StoreProvider({ children }: PropsWithChildren) {
   const services = useServices();
-  const [{ store, rehydration }] = useState(() => createAppStore(services));
-  const [isRehydrated, setIsRehydrated] = useState(false);
+  const [restoredStore, setRestoredStore] = useState<AppStore>();
 
   useEffect(() => {
-    rehydration.then(() => setIsRehydrated(true));
-  }, [rehydration]);
+    const { store, rehydration, closeStore } = createAppStore(services);
+    rehydration.then(() => setRestoredStore(store));
+    // Android can mount the app again in the same process, where two stores would share the storage.
+    return closeStore;
+  }, [services]);
 
-  useEffect(() => {
-    if (isRehydrated) {
-      return observeLifecycle(store, services.network);
-    }
-  }, [isRehydrated, store, services]);
+  useEffect(
+    () => restoredStore && observeLifecycle(restoredStore, services.network),
+    [restoredStore, services],
+  );
 
-  return isRehydrated && <Provider store={store}>{children}</Provider>;
+  return restoredStore && <Provider store={restoredStore}>{children}</Provider>;
 }

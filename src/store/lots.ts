@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { LotFilter } from '../lib/lots';
 import type { Waypoint } from '../lib/waypoint';
+import { applyLabel, coordinateLabeled } from './labelCoordinate';
 import { placeChosen } from './places';
 
 interface LotsState {
@@ -33,6 +34,9 @@ export const lotsSlice = createSlice({
       if (purpose === 'lots') {
         state.searchedPlace = waypoint.isDeviceLocation ? null : waypoint;
       }
+    });
+    builder.addCase(coordinateLabeled, (state, { payload }) => {
+      applyLabel(state.searchedPlace, payload);
     });
   },
 });

@@ -2,20 +2,20 @@ import { configureStore } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 
 import { createMemoryStorage } from '../../dev/fakes/device';
-import { createTestDevice } from '../../dev/testing/renderApp';
+import { createTestDevice } from '../../dev/testing/createTestDevice';
+import { launchStore } from '../../dev/testing/launchStore';
 import type { Services } from '../services/services';
 import { lotsResource } from './cache/resources';
 import { persistSlice } from './persistence';
 import { settingsPersistence, settingsSlice, themePreferenceChanged } from './settings';
-import { createAppStore } from './store';
+import storedStateVersion1 from './testing/storedStateVersion1.json';
 
 const WRITE_DURATION_MS = 100;
 
-async function launchStore(services: Services) {
+/** Lets an earlier store finish writing first. */
+async function relaunchStore(services: Services) {
   await jest.advanceTimersByTimeAsync(WRITE_DURATION_MS);
-  const { store, rehydration } = createAppStore(services);
-  await rehydration;
-  return store;
+  return launchStore(services);
 }
 
 /** Encodes `fields` as redux-persist does: each value is JSON inside a JSON object. */
@@ -28,23 +28,36 @@ function serializeFields(fields: Record<string, unknown>): string {
 
 test('keeps the device id across launches', async () => {
   const { services } = createTestDevice();
-  const firstStore = await launchStore(services);
+  const firstStore = await relaunchStore(services);
 
-  const secondStore = await launchStore(services);
+  const secondStore = await relaunchStore(services);
 
   expect(secondStore.getState().device.id).toBe(firstStore.getState().device.id);
 });
+
+// Installed apps hold this data. If the test fails, add a `migrate` instead of editing the sample.
+test.each(Object.entries(storedStateVersion1))(
+  'restores every field that version 1 stored under "%s"',
+  async (key, fields) => {
+    const { services } = createTestDevice();
+    await services.storage.setItem(`persist:${key}`, serializeFields(fields));
+
+    const store = await launchStore(services);
+
+    expect(store.getState()).toHaveProperty(key.split('/'), expect.objectContaining(fields));
+  },
+);
 
 test.each([
   ['is not JSON', '{"entry":'],
   ['fails its schema', serializeFields({ entry: { data: [{ id: 7 }], fetchedAt: 0 } })],
 ])('drops only the slice that %s', async (_title, storedText) => {
   const { services } = createTestDevice();
-  (await launchStore(services)).dispatch(themePreferenceChanged('dark'));
+  (await relaunchStore(services)).dispatch(themePreferenceChanged('dark'));
   await jest.advanceTimersByTimeAsync(WRITE_DURATION_MS);
   await services.storage.setItem('persist:cache/lots', storedText);
 
-  const state = (await launchStore(services)).getState();
+  const state = (await relaunchStore(services)).getState();
 
   expect(lotsResource.selectState(state).entry).toBeNull();
   expect(state.settings.themePreference).toBe('dark');
@@ -55,7 +68,7 @@ test('keeps the valid fields of a slice with an invalid one', async () => {
   const work = { label: 'Office', lat: 39, lng: -78 };
   await services.storage.setItem('persist:savedPlaces', serializeFields({ home: 'invalid', work }));
 
-  const store = await launchStore(services);
+  const store = await relaunchStore(services);
 
   expect(store.getState().savedPlaces).toMatchObject({ home: null, work });
 });

@@ -1,6 +1,7 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { type Waypoint, waypointSchema } from '../lib/waypoint';
+import { applyLabel, coordinateLabeled } from './labelCoordinate';
 import type { PersistenceOptions } from './persistence';
 
 export type SavedPlaceName = 'home' | 'work';
@@ -34,6 +35,10 @@ export const savedPlacesSlice = createSlice({
       if (isSavedPlaceName(payload.purpose)) {
         state[payload.purpose] = payload.waypoint;
       }
+    });
+    builder.addCase(coordinateLabeled, (state, { payload }) => {
+      applyLabel(state.home, payload);
+      applyLabel(state.work, payload);
     });
   },
 });

@@ -6,7 +6,7 @@ import {
   type TypedStartListening,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import { FLUSH, PERSIST, persistStore, PURGE, REHYDRATE } from 'redux-persist';
+import { FLUSH, PAUSE, PERSIST, persistStore, PURGE, REHYDRATE } from 'redux-persist';
 
 import { api } from '../api/generated';
 import type { Services } from '../services/services';
@@ -36,17 +36,28 @@ export function createAppStore(services: Services) {
       getDefaultMiddleware({
         thunk: { extraArgument: services },
         immutableCheck: checkOptions,
-        serializableCheck: { ...checkOptions, ignoredActions: [FLUSH, PERSIST, PURGE, REHYDRATE] },
+        serializableCheck: {
+          ...checkOptions,
+          ignoredActions: [FLUSH, PAUSE, PERSIST, PURGE, REHYDRATE],
+        },
       })
         .prepend(listenerMiddleware.middleware)
         .concat(api.middleware),
   });
 
+  const persistor = persistStore(store);
   const rehydration = new Promise<void>((resolve) => {
-    persistStore(store, null, resolve);
+    persistor.subscribe(() => persistor.getState().bootstrapped && resolve());
   });
 
-  return { store, rehydration };
+  /** Cancels the pending retries, and makes the last write to storage. */
+  function closeStore() {
+    listenerMiddleware.clearListeners();
+    persistor.pause();
+    persistor.flush();
+  }
+
+  return { store, rehydration, closeStore };
 }
 
 export type AppStore = ReturnType<typeof createAppStore>['store'];

@@ -3,11 +3,10 @@ import { http } from 'msw';
 import { createErrorResponse } from '../../../dev/fixtures/context';
 import { createPost } from '../../../dev/fixtures/news';
 import {
-  advanceTime,
   createTestDevice,
   TEST_NOW,
   type TestDeviceOptions,
-} from '../../../dev/testing/renderApp';
+} from '../../../dev/testing/createTestDevice';
 import { PollingPushService } from './PollingPushService';
 
 const DEVICE_ID = '0b9f4f0e-6a55-4f0b-9a43-3f1f4a6f8c11';
@@ -49,10 +48,10 @@ test('displays and reports an alert that is published during a poll', async () =
   const { push, fixtureApi, display } = createService();
   const onAlert = jest.fn();
   push.listen(DEVICE_ID, onAlert);
-  await advanceTime(5000);
+  await jest.advanceTimersByTimeAsync(5000);
 
   fixtureApi.publishPost(createPost('n1', { title: 'Bike day' }));
-  await advanceTime(500);
+  await jest.advanceTimersByTimeAsync(500);
 
   expect(display.mock.calls).toMatchObject([[{ title: 'Bike day' }]]);
   expect(onAlert.mock.calls).toEqual([[{ type: 'news', id: 'n1' }]]);
@@ -103,7 +102,7 @@ test('holds one request open for the whole 25 s poll', async () => {
   const { push, countPolls } = createService();
 
   push.listen(DEVICE_ID, jest.fn());
-  await advanceTime(25_000);
+  await jest.advanceTimersByTimeAsync(25_000);
 
   expect(countPolls()).toBe(1);
 });
@@ -112,7 +111,7 @@ test('polls again after a request that the server never answers', async () => {
   const { push, countPolls } = createService({ scenario: { apiBehavior: 'timeout' } });
 
   push.listen(DEVICE_ID, jest.fn());
-  await advanceTime(45_000);
+  await jest.advanceTimersByTimeAsync(45_000);
 
   expect(countPolls()).toBe(2);
 });
@@ -121,7 +120,7 @@ test('backs off while the server fails', async () => {
   const { push, countPolls } = createService({ scenario: { apiBehavior: 'fail' } });
 
   push.listen(DEVICE_ID, jest.fn());
-  await advanceTime(60_000);
+  await jest.advanceTimersByTimeAsync(60_000);
 
   expect(countPolls()).toBeGreaterThanOrEqual(5);
   expect(countPolls()).toBeLessThanOrEqual(6);
@@ -130,11 +129,11 @@ test('backs off while the server fails', async () => {
 test('neither displays nor polls once unsubscribed', async () => {
   const { push, fixtureApi, display, countPolls } = createService();
   const unsubscribe = push.listen(DEVICE_ID, jest.fn());
-  await advanceTime(5000);
+  await jest.advanceTimersByTimeAsync(5000);
 
   unsubscribe();
   fixtureApi.publishForecast(112);
-  await advanceTime(60_000);
+  await jest.advanceTimersByTimeAsync(60_000);
 
   expect(display).not.toHaveBeenCalled();
   expect(countPolls()).toBe(1);

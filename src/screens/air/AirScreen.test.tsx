@@ -2,7 +2,8 @@ import { screen, within } from '@testing-library/react-native';
 
 import { createForecast } from '../../../dev/fixtures/air';
 import { pullToRefresh } from '../../../dev/testing/pullToRefresh';
-import { advanceTime, renderApp, type TestDeviceOptions } from '../../../dev/testing/renderApp';
+import type { TestDeviceOptions } from '../../../dev/testing/createTestDevice';
+import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
 
 const TODAY = '2026-10-26';
 const TOMORROW = '2026-10-27';

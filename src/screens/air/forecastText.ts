@@ -1,7 +1,7 @@
 import type { AirCategory, AirForecast, Pollutant } from '../../api/generated';
 import { i18n } from '../../i18n/i18n';
 
-/** The dot in "PM2.5" would read as a separator in a catalogue key. */
+/** The dot in "PM2.5" would read as a separator in a catalog key. */
 const pollutantKeys = { Ozone: 'ozone', 'PM2.5': 'particles', Other: 'other' } as const;
 
 /** At worse levels of ozone, no time of day is safe for sensitive groups. */

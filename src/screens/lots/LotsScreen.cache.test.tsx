@@ -4,7 +4,8 @@ import { hoursToMilliseconds } from 'date-fns';
 import type { Scenario } from '../../../dev/fakes/scenario';
 import { FIXTURE_DELAY_MS } from '../../../dev/fixtures/createFixtureApi';
 import { createLot } from '../../../dev/fixtures/lots';
-import { advanceTime, renderApp, TEST_NOW } from '../../../dev/testing/renderApp';
+import { TEST_NOW } from '../../../dev/testing/createTestDevice';
+import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
 import { REQUEST_TIMEOUT_MS } from '../../api/baseApi';
 import { listLotNames, renderLotList } from './testing/lotList';
 

@@ -2,12 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Lot } from '../../api/generated';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useToday } from '../../hooks/useToday';
 import { getClosureStatus } from '../../lib/lots';
-import { useServices } from '../../services/ServicesContext';
-
-export function useToday(): string {
-  return useFormatter().getCalendarDate(useServices().clock.now());
-}
 
 /** Describes the current or next closure of `lot`, if it has one. */
 export function useClosure(lot: Lot) {

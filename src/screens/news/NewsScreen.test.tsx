@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createPost } from '../../../dev/fixtures/news';
 import { pullToRefresh } from '../../../dev/testing/pullToRefresh';
-import { advanceTime, renderApp, type TestDeviceOptions } from '../../../dev/testing/renderApp';
+import type { TestDeviceOptions } from '../../../dev/testing/createTestDevice';
+import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
 
 /** The sizes that FlashList's Jest setup reports. */
 const ROW_HEIGHT = 100;
@@ -51,6 +52,26 @@ test('scrolling to the end loads the next page, until the list ends', async () =
 
   expect(screen.getByText('Post 22')).toBeOnTheScreen();
   expect(screen.getByText("You're all caught up")).toBeOnTheScreen();
+});
+
+test('a post unpublished between two pages causes no gap', async () => {
+  const app = await openNews({ data: { posts: createPosts(22) } });
+  await screen.findByText('Post 1');
+  app.fixtureApi.data.posts = createPosts(22).slice(1);
+
+  await scrollToEnd(20);
+  await scrollToEnd(22);
+
+  expect(screen.getByText('Post 21')).toBeOnTheScreen();
+});
+
+test('"Today" becomes "Yesterday" at midnight', async () => {
+  await openNews({ now: '2026-10-26T23:59:50-04:00', data: { posts: createPosts(1) } });
+  await screen.findByText('Today');
+
+  await advanceTime(15_000);
+
+  expect(screen.getByText('Yesterday')).toBeOnTheScreen();
 });
 
 test('Retry loads a page that failed', async () => {

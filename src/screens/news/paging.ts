@@ -17,8 +17,23 @@ function getNextPage(page: number, pagePosts: NewsPost[]): number | undefined {
   return pagePosts.length < NEWS_PAGE_SIZE ? undefined : page + 1;
 }
 
-export function appendPage(feed: NewsFeed, page: number, pagePosts: NewsPost[]): NewsFeed {
-  return { posts: appendNewPosts(feed.posts, pagePosts), nextPage: getNextPage(page, pagePosts) };
+/**
+ * Adds the posts that follow the last one of `feed`. `previousPosts` is page `page - 1`, requested
+ * again: each post unpublished since its first request moves an older post into it.
+ */
+export function appendPage(
+  feed: NewsFeed,
+  page: number,
+  previousPosts: NewsPost[],
+  pagePosts: NewsPost[],
+): NewsFeed {
+  const listedIds = new Set(feed.posts.map(({ id }) => id));
+  const fetchedPosts = appendNewPosts(previousPosts, pagePosts);
+  const joinIndex = fetchedPosts.map(({ id }) => listedIds.has(id)).lastIndexOf(true);
+  return {
+    posts: [...feed.posts, ...fetchedPosts.slice(joinIndex + 1)],
+    nextPage: getNextPage(page, pagePosts),
+  };
 }
 
 /**
@@ -28,7 +43,7 @@ export function appendPage(feed: NewsFeed, page: number, pagePosts: NewsPost[]):
 export function buildFeed(firstPage: NewsPost[], loadedFeed: NewsFeed | undefined): NewsFeed {
   const lastId = firstPage.at(-1)?.id;
   const joinIndex = loadedFeed?.posts.findIndex(({ id }) => id === lastId) ?? -1;
-  if (!loadedFeed || joinIndex === -1) {
+  if (!loadedFeed || joinIndex === -1 || firstPage.length < NEWS_PAGE_SIZE) {
     return { posts: firstPage, nextPage: getNextPage(1, firstPage) };
   }
   return {

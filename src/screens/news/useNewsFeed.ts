@@ -16,9 +16,13 @@ export function useNewsFeed(firstPage: NewsPost[]) {
     if (page === undefined || isFetching) {
       return;
     }
-    const { data, isSuccess } = await fetchPage({ page, size: NEWS_PAGE_SIZE });
-    if (isSuccess) {
-      setLoadedFeed(appendPage(feed, page, data));
+    const previous = await fetchPage({ page: page - 1, size: NEWS_PAGE_SIZE });
+    if (!previous.isSuccess) {
+      return;
+    }
+    const next = await fetchPage({ page, size: NEWS_PAGE_SIZE });
+    if (next.isSuccess) {
+      setLoadedFeed(appendPage(feed, page, previous.data, next.data));
     }
   }
 

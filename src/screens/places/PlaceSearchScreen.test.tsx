@@ -3,15 +3,14 @@ import { http, HttpResponse } from 'msw';
 
 import { waitForDuration } from '../../../dev/fakes/wait';
 import { fixturePlaces } from '../../../dev/fixtures/places';
-import { advanceTime, renderApp, type TestDeviceOptions } from '../../../dev/testing/renderApp';
-
-type App = Awaited<ReturnType<typeof renderApp>>;
+import type { TestDeviceOptions } from '../../../dev/testing/createTestDevice';
+import { advanceTime, renderApp, type TestApp } from '../../../dev/testing/renderApp';
 
 const SETTLE_MS = 1000;
 const EAST_BROAD = '900 E Broad St, Alder Falls';
 const [eastBroad, westBroad] = fixturePlaces;
 
-async function pressButton(app: App, name: string | RegExp) {
+async function pressButton(app: TestApp, name: string | RegExp) {
   await app.user.press(screen.getByRole('button', { name }));
   await advanceTime(SETTLE_MS);
 }
@@ -119,7 +118,7 @@ describe('shortcuts', () => {
     expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
   });
 
-  async function chooseOnMap(app: App) {
+  async function chooseOnMap(app: TestApp) {
     await pressButton(app, 'Choose on map');
     fireEvent(screen.getByLabelText(/^Map\. Move it/), 'cameraIdle', {
       center: westBroad,

@@ -227,3 +227,16 @@ describe("arriving from a lot's page", () => {
     expect(app.getLastRequest()).not.toHaveProperty('lotId');
   });
 });
+
+test.each([
+  ['2026-11-01', 'Depart Sun 6:45 AM'],
+  ['2026-11-02', 'Depart Nov 2, 6:45 AM'],
+])('the time chip names %s as "%s"', async (date, expectedLabel) => {
+  const app = await renderTrip();
+  await app.press('Depart now');
+
+  fireEvent.changeText(screen.getByLabelText('Date'), date);
+  await app.press('Done');
+
+  expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+});

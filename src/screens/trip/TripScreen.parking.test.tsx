@@ -91,10 +91,20 @@ describe('later that day', () => {
     });
   });
 
+  test('a lunchtime search does not use the car that is at the lot', async () => {
+    const app = await renderCommute();
+    await app.restartAt(NOON);
+
+    await app.press('Plan');
+
+    expect(app.getLastRequest()?.access).toBe('walk');
+  });
+
   test('a lunchtime search, even through another lot, does not erase the trip back', async () => {
     const app = await renderCommute();
     await app.restartAt(NOON);
     await app.choosePlace('End', '42 Orchard Ln');
+    await app.press('Park & ride', 'radio');
     await app.press('Plan');
     await app.press(/^Leave .*Gaskins lot/);
     await app.press('Back to options');

@@ -83,11 +83,14 @@ describe('failures', () => {
     expect(listOptionLabels()).toHaveLength(4);
   });
 
-  test('a failing server has its own message, and Retry recovers', async () => {
-    const app = await renderPlannedTrip();
-    await app.updateScenario({ apiBehavior: 'fail' });
-    await app.press('Plan');
+  test('a failing server has its own message', async () => {
+    await renderPlannedTrip({ scenario: { apiBehavior: 'fail' } });
+
     expect(screen.getByText("We couldn't plan this trip")).toBeOnTheScreen();
+  });
+
+  test('Retry plans again after a failure', async () => {
+    const app = await renderPlannedTrip({ scenario: { apiBehavior: 'fail' } });
     await app.updateScenario({ apiBehavior: 'normal' });
 
     await app.press('Retry');
@@ -95,16 +98,15 @@ describe('failures', () => {
     expect(listOptionLabels()).toHaveLength(4);
   });
 
-  test('a slow server is noted while waiting, and then times out', async () => {
-    const app = await renderPlannedTrip();
-    await app.updateScenario({ apiBehavior: 'timeout' });
-    await app.press('Plan');
+  test.each([
+    [REQUEST_TIMEOUT_MS / 2, 'This is taking longer than usual'],
+    [REQUEST_TIMEOUT_MS, 'This is taking too long'],
+  ])('after %i ms without a response, says "%s"', async (durationMs, expectedText) => {
+    await renderPlannedTrip({ scenario: { apiBehavior: 'timeout' } });
 
-    await advanceTime(REQUEST_TIMEOUT_MS / 2);
-    expect(screen.getByText('This is taking longer than usual')).toBeOnTheScreen();
+    await advanceTime(durationMs);
 
-    await advanceTime(REQUEST_TIMEOUT_MS / 2);
-    expect(screen.getByText('This is taking too long')).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   test('a lot that the server refuses can be left out', async () => {

@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { createTestDevice } from '../../../dev/testing/renderApp';
+import { createTestDevice } from '../../../dev/testing/createTestDevice';
 import { ThemeContext, themes } from '../../theme/theme';
 import type { DateTimeFieldProps } from '../datePicker';
 import { ServicesContext } from '../ServicesContext';

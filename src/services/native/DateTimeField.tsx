@@ -5,7 +5,7 @@ import DateTimePicker, {
 import { Platform } from 'react-native';
 
 import { Chip } from '../../components/Chip';
-import { createFormatter } from '../../i18n/formatter';
+import { createFormatter, getCalendarDate } from '../../i18n/formatter';
 import { useTheme } from '../../theme';
 import type { DateTimeFieldProps } from '../datePicker';
 import { useServices } from '../ServicesContext';
@@ -37,7 +37,8 @@ function IosDateTimeField(props: DateTimeFieldProps) {
 /** Android's pickers are dialogs only, so the app draws the control that opens them. */
 function AndroidDateTimeField(props: DateTimeFieldProps) {
   const { mode, value, timeZone, accessibilityLabel } = props;
-  const formatter = createFormatter(timeZone, useServices().clock);
+  const today = getCalendarDate(useServices().clock.now(), timeZone);
+  const formatter = createFormatter(timeZone, today);
   const label =
     mode === 'date'
       ? formatter.formatRelativeDate(formatter.getCalendarDate(value.getTime()), 'weekday')

@@ -1,9 +1,11 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { createNetworkService } from './network';
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
+  refresh: jest.fn(),
   addEventListener: jest.fn(),
 }));
 
@@ -27,4 +29,14 @@ test('ignores an event that leaves the state unchanged', () => {
 
 test('treats an unknown state as online', () => {
   expect(listReportedStates([null])).toEqual([true]);
+});
+
+test('reads the connection again when the app returns to the foreground', () => {
+  const addAppStateListener = jest.spyOn(AppState, 'addEventListener').mockClear();
+  createNetworkService();
+  const [[, emitAppState]] = addAppStateListener.mock.calls;
+
+  emitAppState('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });

@@ -1,13 +1,21 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import type { NetworkService } from '../network';
+import { sendRequest } from './sendRequest';
 
 export function createNetworkService(): NetworkService {
   // The reachability probe polls a third-party host; a failed API request reveals the same thing.
   NetInfo.configure({ reachabilityShouldRun: () => false });
+  // iOS reports no connection change while the app is in the background.
+  AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') {
+      NetInfo.refresh();
+    }
+  });
 
   return {
-    fetch: (request) => fetch(request),
+    fetch: sendRequest,
 
     onConnectionChange(listener) {
       let wasOnline: boolean | undefined;

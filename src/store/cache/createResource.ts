@@ -3,6 +3,7 @@ import type { PersistState } from 'redux-persist';
 import { z } from 'zod';
 
 import type { AirForecast, Lot, NewsPost, Program, VanpoolOpening } from '../../api/generated';
+import { type QueryRequest, readResponse } from '../../api/readResponse';
 import type { PersistenceOptions } from '../persistence';
 import type { AppDispatch, AppThunk } from '../store';
 
@@ -33,12 +34,6 @@ export interface ResourceState<Data> {
 export type CacheState = {
   [Name in ResourceName]: ResourceState<ResourceData[Name]> & { _persist: PersistState };
 };
-
-/** The result of dispatching an endpoint's `initiate`. */
-interface QueryRequest<Data> {
-  unwrap(): Promise<Data>;
-  unsubscribe(): void;
-}
 
 interface ResourceOptions<Name extends ResourceName> {
   name: Name;
@@ -92,15 +87,11 @@ export function createResource<Name extends ResourceName>({
       () =>
       async (dispatch, _getState, { clock }) => {
         dispatch(requestStarted());
-        // RTK Query may abort a request without a subscriber when it collects an older response.
-        const request = startRequest(dispatch);
         try {
-          const data = await request.unwrap();
+          const data = await readResponse(startRequest(dispatch));
           dispatch(requestSucceeded({ data, fetchedAt: clock.now() }));
         } catch {
           dispatch(requestFailed());
-        } finally {
-          request.unsubscribe();
         }
       },
 

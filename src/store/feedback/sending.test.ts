@@ -1,21 +1,16 @@
 import { minutesToMilliseconds } from 'date-fns';
 
-import {
-  advanceTime,
-  createTestDevice,
-  type TestDeviceOptions,
-} from '../../../dev/testing/renderApp';
+import { createTestDevice, type TestDeviceOptions } from '../../../dev/testing/createTestDevice';
+import { launchStore } from '../../../dev/testing/launchStore';
 import { REQUEST_TIMEOUT_MS } from '../../api/baseApi';
 import { appForegrounded } from '../lifecycle';
 import { observeLifecycle } from '../observeLifecycle';
-import { createAppStore } from '../store';
 import { queueDraft } from './sending';
 import { draftChanged } from './slice';
 
 async function createQueue(scenario?: TestDeviceOptions['scenario']) {
   const device = createTestDevice({ scenario });
-  const { store, rehydration } = createAppStore(device.services);
-  await rehydration;
+  const store = await launchStore(device.services);
   observeLifecycle(store, device.services.network);
 
   return {
@@ -26,12 +21,13 @@ async function createQueue(scenario?: TestDeviceOptions['scenario']) {
     async queueMessage(message = 'Map is slow to load') {
       store.dispatch(draftChanged({ message }));
       store.dispatch(queueDraft());
-      await advanceTime(0);
+      await jest.advanceTimersByTimeAsync(0);
     },
   };
 }
 
-const advanceMinutes = (minutes: number) => advanceTime(minutesToMilliseconds(minutes));
+const advanceMinutes = (minutes: number) =>
+  jest.advanceTimersByTimeAsync(minutesToMilliseconds(minutes));
 
 test('retries after 1, 5, 30 and 30 minutes, then stops', async () => {
   const queue = await createQueue({ apiBehavior: 'fail' });
@@ -73,7 +69,7 @@ test('a timeout is a failure', async () => {
   const queue = await createQueue({ apiBehavior: 'timeout' });
   await queue.queueMessage();
 
-  await advanceTime(REQUEST_TIMEOUT_MS);
+  await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
 
   expect(queue.listItems()).toMatchObject([{ status: 'queued', failureCount: 1 }]);
 });
@@ -103,7 +99,7 @@ test('returning to the foreground retries without waiting for the backoff', asyn
   queue.scenario.update({ apiBehavior: 'normal' });
 
   queue.store.dispatch(appForegrounded());
-  await advanceTime(0);
+  await jest.advanceTimersByTimeAsync(0);
 
   expect(queue.listItems()).toMatchObject([{ status: 'sent' }]);
 });
@@ -144,7 +140,7 @@ test('sends the items queued offline in the order in which they were written', a
   await queue.queueMessage('The second message');
 
   queue.scenario.update({ network: 'online' });
-  await advanceTime(0);
+  await jest.advanceTimersByTimeAsync(0);
 
   expect(queue.fixtureApi.data.feedback).toMatchObject([
     { message: 'The first message' },

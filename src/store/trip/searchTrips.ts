@@ -1,5 +1,6 @@
 import { getRequestFailure, hasHttpStatus, type RequestError } from '../../api/errors';
 import { api, type PlanTripApiArg, type TripPlan } from '../../api/generated';
+import { readResponse } from '../../api/readResponse';
 import { i18n } from '../../i18n/i18n';
 import { formatCoordinate } from '../../lib/coordinate';
 import type { LocationResult } from '../../services/location';
@@ -99,10 +100,9 @@ export const searchTrips = createAppAsyncThunk(
     const timeMs = query.time.mode === 'now' ? clock.now() : query.time.timeMs;
     const request = api.endpoints.planTrip.initiate(toApiArg(query, ends, timeMs), {
       forceRefetch: true,
-      subscribe: false,
     });
     try {
-      return { status: 'loaded', plan: await dispatch(request).unwrap(), ends, timeMs };
+      return { status: 'loaded', plan: await readResponse(dispatch(request)), ends, timeMs };
     } catch (error) {
       return createFailure(classifyError(error as RequestError, query));
     }

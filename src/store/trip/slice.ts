@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Waypoint } from '../../lib/waypoint';
+import { applyLabel, coordinateLabeled } from '../labelCoordinate';
 import { locateDevice } from '../location';
 import type { PersistenceOptions } from '../persistence';
 import { placeChosen } from '../places';
@@ -48,10 +49,29 @@ function setSearch(state: TripState, search: TripSearch) {
   state.isOptionOpen = false;
 }
 
+function listWaypoints({ query, lastQuery, search, parking }: TripState): Waypoint[] {
+  const ends = search.status === 'loaded' ? search.ends : null;
+  return [query, lastQuery, ends, parking]
+    .flatMap((trip) => (trip ? [trip.start, trip.end] : []))
+    .filter((point) => point !== null && point !== DEVICE_LOCATION);
+}
+
+/** A dropped pin in `query` may have received its address during the request. */
+function withFormLabels(outcome: TripOutcome, query: TripQuery): TripOutcome {
+  if (outcome.status === 'failed') {
+    return outcome;
+  }
+  const getEnd = (name: 'start' | 'end') => {
+    const point = query[name];
+    return point && point !== DEVICE_LOCATION ? point : outcome.ends[name];
+  };
+  return { ...outcome, ends: { start: getEnd('start'), end: getEnd('end') } };
+}
+
 /** Ignores the outcome of any request but the latest. */
 function finishSearch(state: TripState, requestId: string, outcome: TripOutcome) {
   if (state.search.status === 'loading' && state.search.requestId === requestId) {
-    setSearch(state, outcome);
+    setSearch(state, withFormLabels(outcome, state.query));
   }
 }
 
@@ -79,14 +99,6 @@ export const tripSlice = createSlice({
     viaRemoved(state) {
       state.query = removeVia(state.query);
     },
-    /** Names a point that was chosen on the map before its address was known. */
-    pointLabeled({ query }, { payload }: PayloadAction<Waypoint>) {
-      for (const point of [query.start, query.end]) {
-        if (point !== DEVICE_LOCATION && point?.lat === payload.lat && point.lng === payload.lng) {
-          point.label = payload.label;
-        }
-      }
-    },
     optionOpened(state, action: PayloadAction<number>) {
       state.selectedIndex = action.payload;
       state.isOptionOpen = true;
@@ -111,6 +123,9 @@ export const tripSlice = createSlice({
           const query = state.query.via?.role === 'return' ? removeVia(state.query) : state.query;
           state.query = { ...query, end: toTripPoint(waypoint) };
         }
+      })
+      .addCase(coordinateLabeled, (state, { payload }) => {
+        listWaypoints(state).forEach((waypoint) => applyLabel(waypoint, payload));
       })
       .addCase(locateDevice.fulfilled, ({ query, search }, { payload }) => {
         const isPrefilled = search.status === 'idle' && query.start === DEVICE_LOCATION;
@@ -143,7 +158,6 @@ export const {
   optionOpened,
   parkingRemoved,
   parkingSaved,
-  pointLabeled,
   queryEdited,
   queryPrepared,
   viaRemoved,

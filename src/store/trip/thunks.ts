@@ -6,6 +6,7 @@ import {
   createReturnQuery,
   findParking,
   getReturnTime,
+  isParked,
   type Parking,
   shouldReplaceParking,
 } from './parking';
@@ -29,14 +30,20 @@ export function planTrip(changes?: Partial<TripQuery>): AppThunk {
   };
 }
 
-/** Prefills the form without planning. A time that has passed becomes now. */
+/**
+ * Prefills the form without planning. A time that has passed becomes now, and a trip does not start
+ * with a vehicle that is still at a lot.
+ */
 export function restoreLastQuery(): AppThunk {
   return (dispatch, getState, { clock }) => {
-    const { lastQuery } = getState().trip;
-    if (lastQuery) {
-      const time = isPastTime(lastQuery.time, clock.now()) ? DEPART_NOW : lastQuery.time;
-      dispatch(queryPrepared({ ...lastQuery, time }));
+    const { lastQuery, parking } = getState().trip;
+    if (!lastQuery) {
+      return;
     }
+    const time = isPastTime(lastQuery.time, clock.now()) ? DEPART_NOW : lastQuery.time;
+    const query = { ...lastQuery, time };
+    const isVehicleParked = parking?.vehicle === query.access && isParked(parking, clock.now());
+    dispatch(queryPrepared(isVehicleParked ? { ...query, access: 'walk', via: null } : query));
   };
 }
 

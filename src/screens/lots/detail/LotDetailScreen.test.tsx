@@ -1,16 +1,17 @@
 import { screen } from '@testing-library/react-native';
+import { http, HttpResponse } from 'msw';
 
 import { createLot, fixtureLots } from '../../../../dev/fixtures/lots';
-import { advanceTime, type TestDeviceOptions } from '../../../../dev/testing/renderApp';
+import type { TestDeviceOptions } from '../../../../dev/testing/createTestDevice';
+import { advanceTime, type TestApp } from '../../../../dev/testing/renderApp';
 import { createFakeLinks } from '../../../../dev/fakes/links';
+import type { Lot, LotDetail } from '../../../api/generated';
 import { getLotRow, listLotNames, renderLotList } from '../testing/lotList';
-
-type App = Awaited<ReturnType<typeof renderLotList>>;
 
 const [willowLawn] = fixtureLots;
 const FIRST_DEPARTURE = /^Route Pulse to Riverfront, 6:52 AM/;
 
-async function openLot(app: App, name: string) {
+async function openLot(app: TestApp, name: string) {
   await app.user.press(getLotRow(name));
   await advanceTime(1000);
 }
@@ -120,11 +121,55 @@ describe('closures', () => {
   });
 });
 
+describe('after a staff edit within the 24 hours of the cache', () => {
+  async function openEditedLot(changes: Partial<Lot>) {
+    const app = await renderLotList();
+    app.fixtureApi.data.lots = [{ ...willowLawn, ...changes }];
+    await openLot(app, 'Willow Lawn');
+    return app;
+  }
+
+  test('shows the new closure', async () => {
+    await openEditedLot({
+      closure: { startDate: '2026-10-26', endDate: '2026-10-28', reason: 'Flooding' },
+    });
+
+    expect(screen.getByText('Closed through Oct 28: Flooding')).toBeOnTheScreen();
+  });
+
+  test('updates the routes in the list', async () => {
+    const app = await openEditedLot({ routes: [] });
+
+    await app.user.press(screen.getByRole('button', { name: 'Back' }));
+    await advanceTime(1000);
+
+    expect(getLotRow('Willow Lawn')).toHaveAccessibleName(/Carpool only$/);
+  });
+});
+
 describe('departures', () => {
   test('lists the next departures with their waits', async () => {
     await renderLotDetail('Willow Lawn');
 
     expect(screen.getByLabelText(FIRST_DEPARTURE)).toHaveAccessibleName(/in 7 minutes$/);
+  });
+
+  test('lists the departures after the third on request', async () => {
+    const departures = ['07:00', '07:10', '07:20', '07:30'].map((time) => ({
+      route: willowLawn.routes[0],
+      headsign: 'Riverfront',
+      stopName: 'Willow Lawn',
+      departAt: `2026-10-26T${time}:00-04:00`,
+    }));
+    const handler = http.get('*/lots/:id', () =>
+      HttpResponse.json<LotDetail>({ ...willowLawn, departures }),
+    );
+    const app = await renderLotDetail('Willow Lawn', { handlers: [handler] });
+    expect(screen.getAllByLabelText(/^Route /)).toHaveLength(3);
+
+    await app.user.press(screen.getByRole('button', { name: 'More departures' }));
+
+    expect(screen.getAllByLabelText(/^Route /)).toHaveLength(4);
   });
 
   test('drops a departure that has left, also offline', async () => {
@@ -158,14 +203,26 @@ describe('departures', () => {
   });
 });
 
-test('explains that a lot was removed, and drops it from the list', async () => {
-  const app = await renderLotList();
-  app.fixtureApi.data.lots = fixtureLots.slice(1);
-  await openLot(app, 'Willow Lawn');
-  expect(screen.getByText('This lot is no longer listed')).toBeOnTheScreen();
+describe('a lot that staff removed', () => {
+  async function openRemovedLot() {
+    const app = await renderLotList();
+    app.fixtureApi.data.lots = fixtureLots.slice(1);
+    await openLot(app, 'Willow Lawn');
+    return app;
+  }
 
-  await app.user.press(screen.getByRole('button', { name: 'See other lots' }));
-  await advanceTime(1000);
+  test('has its own message', async () => {
+    await openRemovedLot();
 
-  expect(listLotNames()[0]).toBe('Gaskins');
+    expect(screen.getByText('This lot is no longer listed')).toBeOnTheScreen();
+  });
+
+  test('leaves the list', async () => {
+    const app = await openRemovedLot();
+
+    await app.user.press(screen.getByRole('button', { name: 'See other lots' }));
+    await advanceTime(1000);
+
+    expect(listLotNames()[0]).toBe('Gaskins');
+  });
 });

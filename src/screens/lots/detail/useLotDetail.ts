@@ -4,16 +4,22 @@ import { shallowEqual } from 'react-redux';
 
 import { getRequestFailure, hasHttpStatus } from '../../../api/errors';
 import { type Lot, useGetLotQuery } from '../../../api/generated';
+import { useCachedLot } from '../../../hooks/useCachedLot';
 import { useIsForeground, useIsOnline } from '../../../hooks/useLifecycle';
 import { lotsResource } from '../../../store/cache/resources';
-import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectCachedLots } from '../selectors';
+import { useAppDispatch } from '../../../store/hooks';
 
 const DEPARTURE_POLL_INTERVAL_MS = 60_000;
 const NOT_FOUND_STATUS = 404;
 
+/** A closure or a new schedule changes a lot without changing its `updatedAt`. */
 function isSameRevision(a: Lot, b: Lot): boolean {
-  return a.updatedAt === b.updatedAt && shallowEqual(a.closure, b.closure);
+  const listRouteNames = ({ routes }: Lot) => routes.map(({ name }) => name);
+  return (
+    a.updatedAt === b.updatedAt &&
+    shallowEqual(a.closure, b.closure) &&
+    shallowEqual(listRouteNames(a), listRouteNames(b))
+  );
 }
 
 /** Returns the cached lot at once, and the server's lot and departures when they arrive. */
@@ -22,9 +28,7 @@ export function useLotDetail(lotId: string) {
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
   const isVisible = useIsFocused() && isForeground;
-  const cachedLot = useAppSelector((state) =>
-    selectCachedLots(state)?.find(({ id }) => id === lotId),
-  );
+  const cachedLot = useCachedLot(lotId);
   const { data, error, isFetching, refetch } = useGetLotQuery(
     { id: lotId },
     { pollingInterval: isVisible ? DEPARTURE_POLL_INTERVAL_MS : 0 },

@@ -2,7 +2,7 @@ import type { CameraTarget } from '../../../components';
 import type { Coordinate } from '../../../lib/coordinate';
 import type { LotRanking } from '../../../lib/lots';
 
-const FITTED_LOT_COUNT = 5;
+const FITTED_LOT_COUNT = 3;
 const AREA_ZOOM = 12;
 
 /** Returns the point opposite `point` with respect to `center`. */

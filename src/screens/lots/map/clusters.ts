@@ -5,7 +5,7 @@ import type { Coordinate } from '../../../lib/coordinate';
 import type { MapBounds, MapCamera } from '../../../services/map';
 
 /** Up to this many lots are always separate pins. */
-export const MAX_UNCLUSTERED_LOT_COUNT = 60;
+const MAX_UNCLUSTERED_LOT_COUNT = 60;
 const CLUSTER_RADIUS_POINTS = 64;
 const TILE_SIZE_POINTS = 256;
 

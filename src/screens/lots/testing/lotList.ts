@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp, type TestDeviceOptions } from '../../../../dev/testing/renderApp';
+import type { TestDeviceOptions } from '../../../../dev/testing/createTestDevice';
+import { renderApp } from '../../../../dev/testing/renderApp';
 
 export const LOTS_MAP_LABEL = 'Map of Park and Ride lots';
 

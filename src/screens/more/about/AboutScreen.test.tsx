@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { fixtureProgram } from '../../../../dev/fixtures/program';
-import { renderApp, type TestDeviceOptions } from '../../../../dev/testing/renderApp';
+import type { TestDeviceOptions } from '../../../../dev/testing/createTestDevice';
+import { renderApp } from '../../../../dev/testing/renderApp';
 import { openMoreEntry } from '../testing/openMoreEntry';
 
 async function openAbout(options?: TestDeviceOptions) {

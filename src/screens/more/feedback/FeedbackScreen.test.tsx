@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { advanceTime, renderApp, type TestDeviceOptions } from '../../../../dev/testing/renderApp';
+import type { TestDeviceOptions } from '../../../../dev/testing/createTestDevice';
+import { advanceTime, renderApp } from '../../../../dev/testing/renderApp';
 import { openMoreEntry } from '../testing/openMoreEntry';
 
 const MESSAGE = 'Map is slow to load';

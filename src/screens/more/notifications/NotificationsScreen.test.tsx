@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { FAKE_PUSH_TOKEN } from '../../../../dev/fakes/FakePushService';
-import { advanceTime, renderApp, type TestDeviceOptions } from '../../../../dev/testing/renderApp';
+import type { TestDeviceOptions } from '../../../../dev/testing/createTestDevice';
+import { advanceTime, renderApp } from '../../../../dev/testing/renderApp';
 import { openMoreEntry } from '../testing/openMoreEntry';
 
 const SYNC_NOTE = 'Will sync when online';

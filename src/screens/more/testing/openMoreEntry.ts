@@ -1,8 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import type { renderApp } from '../../../../dev/testing/renderApp';
-
-export type TestApp = Awaited<ReturnType<typeof renderApp>>;
+import type { TestApp } from '../../../../dev/testing/renderApp';
 
 export async function openMoreEntry(app: TestApp, title: string) {
   await app.openTab('More');

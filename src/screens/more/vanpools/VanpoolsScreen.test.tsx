@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createOpening } from '../../../../dev/fixtures/vanpools';
-import { advanceTime, renderApp, TEST_NOW } from '../../../../dev/testing/renderApp';
+import { TEST_NOW } from '../../../../dev/testing/createTestDevice';
+import { advanceTime, renderApp } from '../../../../dev/testing/renderApp';
 import type { VanpoolOpening } from '../../../api/generated';
 import { openMoreEntry } from '../testing/openMoreEntry';
 

@@ -1,7 +1,6 @@
 import type { RouteOption, RouteStep } from '../../../api/generated';
 import { formatSpokenDuration, type Formatter } from '../../../i18n/formatter';
 import { i18n } from '../../../i18n/i18n';
-import { findParkStep } from '../../../store/trip/parking';
 import { formatWhen, getInstantDayOffset, type Notation, spokenNotation } from '../formatting';
 import { describeLeg } from '../steps/stepText';
 import { type Countdown, getDurationMinutes, hasRide } from './optionTiming';
@@ -46,17 +45,6 @@ export function describeTransfers(option: RouteOption): string {
   return hasRide(option)
     ? i18n.t('trip.options.transfers', { count: option.transfers })
     : i18n.t('trip.options.noRide');
-}
-
-/** Returns the transfers, with where the option parks or else where its first ride starts. */
-export function listCardDetails(option: RouteOption): (string | undefined)[] {
-  const transfers = describeTransfers(option);
-  const parkStep = findParkStep(option);
-  if (parkStep) {
-    return [i18n.t('trip.options.parkAt', { lot: parkStep.to.name }), transfers];
-  }
-  const firstRide = option.steps.find(({ transit }) => transit);
-  return [transfers, firstRide && i18n.t('trip.options.boardAt', { stop: firstRide.from.name })];
 }
 
 /** Returns the steps that summarize `option` on its card. */

@@ -4,7 +4,8 @@ import { Dimensions } from 'react-native';
 
 import { FIXTURE_DEVICE_LOCATION } from '../../../../dev/fixtures/program';
 import { createOption, type Leg } from '../../../../dev/fixtures/tripOptions';
-import { advanceTime, renderApp, type TestDeviceOptions } from '../../../../dev/testing/renderApp';
+import type { TestDeviceOptions } from '../../../../dev/testing/createTestDevice';
+import { advanceTime, renderApp } from '../../../../dev/testing/renderApp';
 import type { RouteOption, TripPlan } from '../../../api/generated';
 
 const SETTLE_MS = 1000;

@@ -195,3 +195,11 @@ test('halves the dot length in meters for each zoom level on iOS', async () => {
 
   expect(getDotLength()).toBeCloseTo(initialLength / 2);
 });
+
+test('redraws a marker when the color scheme changes', () => {
+  render(createMap({ markers: [createMarker('Light pin', 'open')] }));
+
+  screen.rerender(createMap({ colorScheme: 'dark', markers: [createMarker('Dark pin', 'open')] }));
+
+  expect(screen.getByText('Dark pin')).toBeOnTheScreen();
+});

@@ -79,7 +79,7 @@ export function GoogleMapView({
         <RouteLine key={polyline.id} polyline={polyline} camera={camera} zIndex={index} />
       ))}
       {markers.map((marker) => (
-        <StaticMarker key={marker.id} marker={marker} />
+        <StaticMarker key={`${colorScheme}:${marker.id}`} marker={marker} />
       ))}
     </MapView>
   );

@@ -34,19 +34,19 @@ function createMapStyle(palette: MapPalette): MapStyleElement[] {
 
 export const mapStyles = {
   light: createMapStyle({
-    land: '#EEF1F5',
-    park: '#D5EBD5',
-    water: '#B5D3F0',
+    land: '#E4E9F0',
+    park: '#C9E5CB',
+    water: '#A6CBF0',
     road: '#FFFFFF',
-    highway: '#C9D2E0',
+    highway: '#B9C5D8',
     label: '#5B6472',
   }),
   dark: createMapStyle({
     land: '#172133',
     park: '#173A2A',
-    water: '#0B1626',
-    road: '#25324A',
-    highway: '#3A4E6E',
+    water: '#12365C',
+    road: '#2C3B57',
+    highway: '#43597D',
     label: '#94A3B8',
   }),
 };
