@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, expectAccessible, test } from '../support/fixtures.ts';
 import { getBanner, subscribeToAlerts } from '../support/riderAlerts.ts';
-import { callAdminApi, confirmDialog, getRow } from '../support/staffActions.ts';
+import { callAdminApi, confirmDialog, getRow, selectOption } from '../support/staffActions.ts';
 
 const TODAY = '2027-01-13';
 const TOMORROW = '2027-01-14';
@@ -43,8 +43,7 @@ test('a missing forecast is pointed out, and can be entered as a category alone'
   await admin.goto('#/forecasts');
 
   await admin.getByRole('link', { name: 'Enter it' }).click();
-  await admin.getByRole('combobox', { name: 'Category' }).click();
-  await admin.getByRole('option', { name: 'Very Unhealthy' }).click();
+  await selectOption(admin, 'Category', 'Very Unhealthy');
   await admin.getByRole('button', { name: 'Save forecast' }).click();
 
   await expect(getRow(admin, 'Today')).toContainText('Very Unhealthy');

@@ -3,15 +3,17 @@ import { text } from 'node:stream/consumers';
 import type { Page } from '@playwright/test';
 
 import { expect, expectAccessible, test } from '../support/fixtures.ts';
+import { openMoreEntry } from '../support/riderAlerts.ts';
+import { runConfirmedAction, selectOption } from '../support/staffActions.ts';
 
 /** Sends a message as a phone does, and opens the list. */
-async function receiveFeedback(admin: Page, message: string, category = 'Bug') {
+async function receiveFeedback(admin: Page, message: string) {
   await admin.request.post('/feedback', {
     failOnStatusCode: true,
     data: {
       id: crypto.randomUUID(),
       deviceId: crypto.randomUUID(),
-      category,
+      category: 'Bug',
       message,
       replyEmail: 'rider@example.com',
       appVersion: '1.0.0',
@@ -25,8 +27,7 @@ async function receiveFeedback(admin: Page, message: string, category = 'Bug') {
 
 test("a rider's message reaches staff through the dashboard", async ({ admin, openPhone }) => {
   const phone = await openPhone();
-  await phone.getByRole('tab', { name: 'More' }).click();
-  await phone.getByRole('button', { name: /^Feedback/ }).click();
+  await openMoreEntry(phone, 'Feedback');
   await phone.getByRole('textbox', { name: 'Message' }).fill('The shelter light is out');
   await phone.getByRole('button', { name: 'Send', exact: true }).click();
   await expect(phone.getByRole('group', { name: /Sent/ })).toBeVisible();
@@ -37,6 +38,15 @@ test("a rider's message reaches staff through the dashboard", async ({ admin, op
   await admin.getByRole('link', { name: 'Read feedback' }).click();
 
   await expect(admin.getByRole('cell', { name: 'The shelter light is out' })).toBeVisible();
+});
+
+test('a message opens from the keyboard', async ({ admin }) => {
+  const row = await receiveFeedback(admin, 'The bench needs paint');
+
+  await row.getByRole('link').press('Enter');
+
+  await expect(admin.getByRole('heading', { name: 'Bug report' })).toBeVisible();
+  await expectAccessible(admin);
 });
 
 test('search narrows the list', async ({ admin }) => {
@@ -51,8 +61,7 @@ test('search narrows the list', async ({ admin }) => {
 
 test('a handled message leaves the list of new ones', async ({ admin }) => {
   const row = await receiveFeedback(admin, 'The timetable case is cracked');
-  await admin.getByRole('combobox', { name: 'Status' }).click();
-  await admin.getByRole('option', { name: 'New' }).click();
+  await selectOption(admin, 'Status', 'New');
 
   await row.getByRole('button', { name: 'Mark handled' }).click();
 
@@ -73,8 +82,7 @@ test('a deleted message leaves the list', async ({ admin }) => {
   const row = await receiveFeedback(admin, 'Please forget this message');
   await row.getByText('Please forget').click();
 
-  await admin.getByRole('button', { name: 'Delete' }).click();
-  await admin.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await runConfirmedAction(admin, 'Delete');
 
   await expect(admin.getByRole('link', { name: 'Export CSV' })).toBeVisible();
   await expect(row).toBeHidden();

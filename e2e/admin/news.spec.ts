@@ -2,7 +2,12 @@ import type { Locator, Page } from '@playwright/test';
 
 import { expect, expectAccessible, test } from '../support/fixtures.ts';
 import { getBanner, subscribeToAlerts } from '../support/riderAlerts.ts';
-import { callAdminApi, confirmDialog, deleteRecords, getRow } from '../support/staffActions.ts';
+import {
+  callAdminApi,
+  deleteRecords,
+  getRow,
+  runConfirmedAction,
+} from '../support/staffActions.ts';
 
 const POST = {
   title: 'New shelter at Eastfield',
@@ -116,8 +121,7 @@ test('an edit after a colleague’s is refused and keeps its text', async ({ adm
 test('a deleted post leaves the list', async ({ admin }) => {
   await openSavedPost(admin, 'draft');
 
-  await admin.getByRole('button', { name: 'Delete' }).click();
-  await confirmDialog(admin, 'Delete');
+  await runConfirmedAction(admin, 'Delete');
 
   await expect(getRow(admin, 'A ride home when plans change')).toBeVisible();
   await expect(getRow(admin, POST.title)).toBeHidden();

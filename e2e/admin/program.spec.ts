@@ -1,4 +1,5 @@
 import { expect, expectAccessible, test } from '../support/fixtures.ts';
+import { openMoreEntry } from '../support/riderAlerts.ts';
 
 test('edited details appear on the About screen', async ({ admin, openPhone }) => {
   await admin.goto('#/program');
@@ -8,8 +9,7 @@ test('edited details appear on the About screen', async ({ admin, openPhone }) =
   await expect(admin.getByRole('heading', { name: 'Dashboard' })).toBeVisible();
 
   const phone = await openPhone();
-  await phone.getByRole('tab', { name: 'More' }).click();
-  await phone.getByRole('button', { name: /^About/ }).click();
+  await openMoreEntry(phone, 'About');
 
   await expect(phone.getByText('Free lots and express buses.')).toBeVisible();
 });

@@ -7,6 +7,7 @@ import {
   STOP_TIMES_HEADER,
 } from '../../server/src/gtfs/testing/readSmallFeed.ts';
 import { expect, expectAccessible, test } from '../support/fixtures.ts';
+import { runConfirmedAction } from '../support/staffActions.ts';
 
 async function uploadFile(admin: Page, tabName: string, name: string, buffer: Buffer) {
   await admin.goto('#/region');
@@ -14,17 +15,9 @@ async function uploadFile(admin: Page, tabName: string, name: string, buffer: Bu
   const fileChooser = admin.waitForEvent('filechooser');
   await admin
     .getByRole('tabpanel', { name: tabName })
-    .getByRole('button', { name: 'Choose file' })
+    .getByRole('button', { name: 'Choose a file' })
     .click();
   await (await fileChooser).setFiles({ name, buffer, mimeType: 'application/octet-stream' });
-}
-
-async function confirmAction(admin: Page, label: string, successMessage: string) {
-  await admin.getByRole('button', { name: label }).click();
-  await admin.getByRole('dialog').getByRole('button', { name: label }).click();
-  await expect(admin.getByRole('alert').filter({ hasText: successMessage })).toBeVisible({
-    timeout: 30_000,
-  });
 }
 
 /** Returns the text of the plan that a rider gets for a commute. */
@@ -55,12 +48,12 @@ test('an activated schedule serves its own dates until it is rolled back', async
   await expectAccessible(admin);
   expect(await fetchCommute(admin, '2027-02-10')).not.toContain('Snow Shuttle');
 
-  await confirmAction(admin, 'Activate', 'Activated');
+  await runConfirmedAction(admin, 'Activate');
   await expect(admin.getByText('Starts Feb 1, 2027')).toBeVisible();
   expect(await fetchCommute(admin, '2027-02-10')).toContain('Snow Shuttle');
   expect(await fetchCommute(admin, '2027-01-14')).not.toContain('Snow Shuttle');
 
-  await confirmAction(admin, 'Roll back', 'Rolled back');
+  await runConfirmedAction(admin, 'Roll back');
   expect(await fetchCommute(admin, '2027-02-10')).not.toContain('Snow Shuttle');
 });
 
@@ -85,10 +78,10 @@ test('activated addresses are searchable until they are rolled back', async ({ a
   await uploadFile(admin, 'Addresses', 'annex.csv', Buffer.from(text));
   await expect(admin.getByText('less than half as many addresses')).toBeVisible();
 
-  await confirmAction(admin, 'Activate', 'Activated');
+  await runConfirmedAction(admin, 'Activate');
   expect(await search('12 Quince Orchard')).toContain('12 Quince Orchard Way');
 
-  await confirmAction(admin, 'Roll back', 'Rolled back');
+  await runConfirmedAction(admin, 'Roll back');
   expect(await search('12 Quince Orchard')).not.toContain('12 Quince Orchard Way');
 });
 
@@ -108,7 +101,7 @@ test('streets for another area are flagged, and can be deleted', async ({ admin 
   await uploadFile(admin, 'Streets', 'distant.geojson', Buffer.from(text));
   await expect(admin.getByText('covers a different area')).toBeVisible();
 
-  await confirmAction(admin, 'Delete', 'File deleted');
+  await runConfirmedAction(admin, 'Delete');
 
   await expect(admin.getByRole('table', { name: 'Versions' }).getByRole('link')).toHaveText([
     'streets.geojson',

@@ -2,6 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { TEST_LOGIN } from '../../server/dev/testLogin.ts';
 import { expect, expectAccessible, test } from '../support/fixtures.ts';
+import { callAdminApi, getRow } from '../support/staffActions.ts';
+
+const PASSWORD = 'a-long-first-password';
 
 async function signIn(page: Page, email: string, password: string) {
   await page.goto('');
@@ -10,13 +13,14 @@ async function signIn(page: Page, email: string, password: string) {
   await page.getByRole('button', { name: 'Sign in' }).click();
 }
 
-async function addEditor(admin: Page, name: string, email: string, password: string) {
-  await admin.goto('#/staff/create');
-  await admin.getByRole('textbox', { name: 'Name' }).fill(name);
-  await admin.getByRole('textbox', { name: 'Email' }).fill(email);
-  await admin.getByRole('textbox', { name: 'First password' }).fill(password);
-  await admin.getByRole('button', { name: 'Save' }).click();
-  await expect(admin.getByRole('cell', { name: email })).toBeVisible();
+function createEditor(admin: Page, name: string, email: string) {
+  return callAdminApi(admin, 'POST', 'staff', { name, email, password: PASSWORD, role: 'editor' });
+}
+
+/** Returns a new page in which nobody is signed in. */
+async function openSignedOutPage(admin: Page): Promise<Page> {
+  await admin.context().clearCookies();
+  return admin.context().newPage();
 }
 
 test('an incorrect password is explained', async ({ page }) => {
@@ -26,23 +30,53 @@ test('an incorrect password is explained', async ({ page }) => {
   await expectAccessible(page);
 });
 
-test('a new editor signs in and has no Staff section', async ({ admin, context }) => {
-  await addEditor(admin, 'News desk', 'news@example.org', 'a-long-first-password');
-  await context.clearCookies();
-  const editor = await context.newPage();
+test('a new editor signs in and has no Staff section', async ({ admin }) => {
+  await admin.goto('#/staff/create');
+  await admin.getByRole('textbox', { name: 'Name' }).fill('News desk');
+  await admin.getByRole('textbox', { name: 'Email' }).fill('news@example.org');
+  await admin.getByRole('textbox', { name: 'First password' }).fill(PASSWORD);
+  await admin.getByRole('button', { name: 'Save' }).click();
+  await expect(getRow(admin, 'news@example.org')).toBeVisible();
+  const editor = await openSignedOutPage(admin);
 
-  await signIn(editor, 'news@example.org', 'a-long-first-password');
+  await signIn(editor, 'news@example.org', PASSWORD);
 
   await expect(editor.getByRole('menuitem', { name: 'Audit log' })).toBeVisible();
   await expect(editor.getByRole('menuitem', { name: 'Staff' })).toBeHidden();
+});
+
+test('a disabled member cannot sign in', async ({ admin }) => {
+  const { id, email } = await createEditor(admin, 'Front desk', 'front@example.org');
+  await admin.goto(`#/staff/${id}`);
+  await admin.getByRole('switch', { name: 'Disabled' }).check();
+  await admin.getByRole('button', { name: 'Save' }).click();
+  await expect(getRow(admin, email)).toContainText('Disabled');
+  const editor = await openSignedOutPage(admin);
+
+  await signIn(editor, email, PASSWORD);
+
+  await expect(editor.getByText('This account is disabled')).toBeVisible();
+});
+
+test('a member signs in with the password that an administrator reset', async ({ admin }) => {
+  const { id, email } = await createEditor(admin, 'Van desk', 'vans@example.org');
+  await admin.goto(`#/staff/${id}`);
+  await admin.getByRole('textbox', { name: 'New password' }).fill('a-long-second-password');
+  await admin.getByRole('button', { name: 'Reset password' }).click();
+  await expect(admin.getByText('Password reset')).toBeVisible();
+  const editor = await openSignedOutPage(admin);
+
+  await signIn(editor, email, 'a-long-second-password');
+
+  await expect(editor.getByRole('heading', { name: 'Dashboard' })).toBeVisible();
 });
 
 test('the second of two simultaneous edits is refused and keeps its text', async ({
   admin,
   context,
 }) => {
-  await addEditor(admin, 'Lot desk', 'lots@example.org', 'a-long-first-password');
-  await admin.getByRole('cell', { name: 'lots@example.org' }).click();
+  const { id } = await createEditor(admin, 'Lot desk', 'lots@example.org');
+  await admin.goto(`#/staff/${id}`);
   await admin.getByRole('textbox', { name: 'Name' }).fill('Second edit');
   const colleague = await context.newPage();
   await colleague.goto(admin.url());
@@ -59,9 +93,9 @@ test('the second of two simultaneous edits is refused and keeps its text', async
 });
 
 test('a change appears in the audit log', async ({ admin }) => {
-  await addEditor(admin, 'Air desk', 'air@example.org', 'a-long-first-password');
+  await createEditor(admin, 'Air desk', 'air@example.org');
 
-  await admin.getByRole('menuitem', { name: 'Audit log' }).click();
+  await admin.goto('#/audit');
 
   await expect(admin.getByRole('cell', { name: 'Added Air desk as an editor' })).toBeVisible();
   await expectAccessible(admin);

@@ -2,7 +2,13 @@ import type { Locator, Page } from '@playwright/test';
 
 import { expect, expectAccessible, test } from '../support/fixtures.ts';
 import { getBanner, openMoreEntry, subscribeToAlerts } from '../support/riderAlerts.ts';
-import { callAdminApi, confirmDialog, deleteRecords, getRow } from '../support/staffActions.ts';
+import {
+  callAdminApi,
+  confirmDialog,
+  deleteRecords,
+  getRow,
+  runConfirmedAction,
+} from '../support/staffActions.ts';
 
 const OPENING = {
   originArea: 'Highland Square',
@@ -56,8 +62,7 @@ test('an edit appears in the app', async ({ admin, openPhone }) => {
 test('a filled opening leaves the app', async ({ admin, openPhone }) => {
   const row = await listSavedOpening(admin);
 
-  await row.getByRole('button', { name: 'Mark filled' }).click();
-  await confirmDialog(admin, 'Mark filled');
+  await runConfirmedAction(row, 'Mark filled');
 
   await expect(row.getByText('Filled', { exact: true })).toBeVisible();
   const phone = await openPhone();
@@ -71,8 +76,7 @@ test('a filled opening leaves the app', async ({ admin, openPhone }) => {
 test('extending an opening adds 30 days', async ({ admin }) => {
   const row = await listSavedOpening(admin);
 
-  await row.getByRole('button', { name: 'Extend' }).click();
-  await confirmDialog(admin, 'Extend');
+  await runConfirmedAction(row, 'Extend');
 
   await expect(row).toContainText('Feb 19, 2027, 11:59 PM');
   await expectAccessible(admin);

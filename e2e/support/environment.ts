@@ -3,7 +3,7 @@ import type { Cookie } from '@playwright/test';
 /** A Wednesday morning. The server's clock runs from this instant. */
 export const START_INSTANT = '2027-01-13T07:30:00-05:00';
 
-/** What the global setup started. */
+/** What the global setup started for one worker. */
 export interface TestEnvironment {
   serverUrl: string;
   previewUrl: string;
@@ -13,10 +13,11 @@ export interface TestEnvironment {
   staffCookies: Cookie[];
 }
 
-export function saveTestEnvironment(environment: TestEnvironment): void {
-  process.env.LOTLINE_TEST_ENVIRONMENT = JSON.stringify(environment);
+export function saveTestEnvironments(environments: TestEnvironment[]): void {
+  process.env.LOTLINE_TEST_ENVIRONMENTS = JSON.stringify(environments);
 }
 
 export function getTestEnvironment(): TestEnvironment {
-  return JSON.parse(process.env.LOTLINE_TEST_ENVIRONMENT!);
+  const environments: TestEnvironment[] = JSON.parse(process.env.LOTLINE_TEST_ENVIRONMENTS!);
+  return environments[Number(process.env.TEST_PARALLEL_INDEX)];
 }

@@ -56,9 +56,11 @@ export const test = base.extend<Fixtures>({
 
 /** Fails on a serious or critical axe violation. */
 export async function expectAccessible(page: Page): Promise<void> {
+  // Legacy mode skips cross-origin frames, of which there are none, and opens no second page.
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
   // A view that is still fading in has less contrast than it will have.
   await expect(async () => {
-    const { violations } = await new AxeBuilder({ page }).analyze();
+    const { violations } = await axe.analyze();
     const summaries = violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));

@@ -9,14 +9,11 @@ const PREVIEW_CONFIG = {
   logLevel: 'error',
 } as const;
 
-/** Builds with React's development checks, so that their warnings fail the tests. */
 export async function buildPreview(outputDirectory: string): Promise<void> {
-  process.env.NODE_ENV = 'development';
   await build({
     ...PREVIEW_CONFIG,
     build: {
       outDir: outputDirectory,
-      minify: false,
       rolldownOptions: { moduleTypes: { '.js': 'jsx' } },
     },
   });

@@ -43,7 +43,7 @@ export async function startServerProcess(entryPath: string, environment: Record<
 
   const getHealthStatus = async () => (await fetch(`${url}/health`).catch(() => undefined))?.status;
   try {
-    await expect.poll(getHealthStatus, { timeout: START_TIMEOUT_MS }).toBe(200);
+    await expect.poll(getHealthStatus, { timeout: START_TIMEOUT_MS, intervals: [200] }).toBe(200);
   } catch (error) {
     await stop();
     throw error;

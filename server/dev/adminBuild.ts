@@ -8,7 +8,7 @@ async function startWatchedBuild(outputDirectory: string, signal: AbortSignal): 
   const watcher = (await build({
     root: fileURLToPath(new URL('../admin', import.meta.url)),
     logLevel: 'error',
-    build: { outDir: outputDirectory, watch: {}, minify: false },
+    build: { outDir: outputDirectory, watch: {} },
   })) as Rolldown.RolldownWatcher;
   signal.addEventListener('abort', () => void watcher.close());
   await new Promise<void>((resolve) => {
