@@ -95,6 +95,16 @@ test('a published draft appears in the app', async ({ admin, openPhone }) => {
   await expect(phone.getByText(POST.title)).toBeVisible();
 });
 
+test('the dashboard names the latest post that riders see', async ({ admin }) => {
+  await callAdminApi(admin, 'POST', 'news', { ...POST, status: 'published', shouldAlert: false });
+
+  await admin.goto('');
+
+  await expect(admin.getByRole('region', { name: 'What riders see now' })).toContainText(
+    POST.title,
+  );
+});
+
 test('an unpublished post leaves the app', async ({ admin, openPhone }) => {
   await openSavedPost(admin, 'published');
 

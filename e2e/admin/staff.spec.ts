@@ -5,12 +5,18 @@ import { expect, expectAccessible, test } from '../support/fixtures.ts';
 import { callAdminApi, getRow } from '../support/staffActions.ts';
 
 const PASSWORD = 'a-long-first-password';
+const NEW_PASSWORD = 'a-long-second-password';
 
 async function signIn(page: Page, email: string, password: string) {
   await page.goto('');
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await page.getByRole('textbox', { name: 'Password' }).fill(password);
   await page.getByRole('button', { name: 'Sign in' }).click();
+}
+
+async function selectAccountAction(page: Page, name: string) {
+  await page.getByRole('button', { name: 'Profile' }).click();
+  await page.getByRole('menuitem', { name }).click();
 }
 
 function createEditor(admin: Page, name: string, email: string) {
@@ -61,12 +67,29 @@ test('a disabled member cannot sign in', async ({ admin }) => {
 test('a member signs in with the password that an administrator reset', async ({ admin }) => {
   const { id, email } = await createEditor(admin, 'Van desk', 'vans@example.org');
   await admin.goto(`#/staff/${id}`);
-  await admin.getByRole('textbox', { name: 'New password' }).fill('a-long-second-password');
+  await admin.getByRole('textbox', { name: 'New password' }).fill(NEW_PASSWORD);
   await admin.getByRole('button', { name: 'Reset password' }).click();
   await expect(admin.getByText('Password reset')).toBeVisible();
   const editor = await openSignedOutPage(admin);
 
-  await signIn(editor, email, 'a-long-second-password');
+  await signIn(editor, email, NEW_PASSWORD);
+
+  await expect(editor.getByRole('heading', { name: 'Dashboard' })).toBeVisible();
+});
+
+test('a changed password works after signing out', async ({ admin }) => {
+  const { email } = await createEditor(admin, 'Map desk', 'maps@example.org');
+  const editor = await openSignedOutPage(admin);
+  await signIn(editor, email, PASSWORD);
+  await selectAccountAction(editor, 'Change password');
+  await editor.getByRole('textbox', { name: 'Current password' }).fill(PASSWORD);
+  await editor.getByRole('textbox', { name: 'New password' }).fill(NEW_PASSWORD);
+  await editor.getByRole('button', { name: 'Change password' }).click();
+  await expect(editor.getByText('Password changed')).toBeVisible();
+  await selectAccountAction(editor, 'Sign out');
+  await expect(editor.getByRole('heading', { name: 'Staff sign-in' })).toBeVisible();
+
+  await signIn(editor, email, NEW_PASSWORD);
 
   await expect(editor.getByRole('heading', { name: 'Dashboard' })).toBeVisible();
 });

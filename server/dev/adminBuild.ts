@@ -1,3 +1,4 @@
+import { rmSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 import type { MiddlewareHandler } from 'hono';
@@ -10,7 +11,10 @@ async function startWatchedBuild(outputDirectory: string, signal: AbortSignal): 
     logLevel: 'error',
     build: { outDir: outputDirectory, watch: {} },
   })) as Rolldown.RolldownWatcher;
-  signal.addEventListener('abort', () => void watcher.close());
+  signal.addEventListener('abort', () => {
+    void watcher.close();
+    rmSync(outputDirectory, { recursive: true, force: true });
+  });
   await new Promise<void>((resolve) => {
     watcher.on('event', (event) => (event.code === 'END' ? resolve() : undefined));
   });

@@ -34,8 +34,11 @@ export const authProvider: AuthProvider = {
     sessionRequest = undefined;
   },
   async logout() {
-    sessionRequest = undefined;
-    await postToAuth('sign-out', {});
+    // react-admin also calls this when the session fails to load, which must not end that session.
+    if (sessionRequest) {
+      await postToAuth('sign-out', {});
+      sessionRequest = undefined;
+    }
   },
   async checkAuth() {
     // `message: false` opens the sign-in page without a notification.

@@ -1,27 +1,11 @@
-import KeyIcon from '@mui/icons-material/KeyOutlined';
-import { Box, ListItemIcon, ListItemText, MenuItem } from '@mui/material';
+import { Box } from '@mui/material';
 import type { ReactNode } from 'react';
-import { AppBar, Layout, Logout, Menu, UserMenu, useUserMenu } from 'react-admin';
-import { Link } from 'react-router-dom';
+import { AppBar, Layout, Menu, UserMenu } from 'react-admin';
 
+import { AccountMenuItems } from './AccountMenuItems.tsx';
 import { ExpiredSessionDialog } from './ExpiredSessionDialog.tsx';
 import { Logo } from './Logo.tsx';
 import { SessionProvider } from './session.tsx';
-
-function AccountMenuItems() {
-  const userMenu = useUserMenu();
-  return (
-    <>
-      <MenuItem component={Link} to="/password" onClick={userMenu?.onClose}>
-        <ListItemIcon>
-          <KeyIcon fontSize="small" />
-        </ListItemIcon>
-        <ListItemText>Change password</ListItemText>
-      </MenuItem>
-      <Logout />
-    </>
-  );
-}
 
 function AdminAppBar() {
   const userMenu = (
@@ -45,7 +29,7 @@ function AdminMenu() {
 export function AdminLayout({ children }: { children: ReactNode }) {
   return (
     <SessionProvider>
-      <Layout appBar={AdminAppBar} menu={AdminMenu}>
+      <Layout appBar={AdminAppBar} menu={AdminMenu} appBarAlwaysOn>
         {children}
       </Layout>
       <ExpiredSessionDialog />

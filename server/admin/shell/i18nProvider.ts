@@ -2,7 +2,6 @@ import { defaultI18nProvider, type I18nProvider } from 'react-admin';
 
 /** Replaces react-admin's wording where it is technical. */
 const MESSAGES: Record<string, string> = {
-  'ra.auth.logout': 'Sign out',
   'ra.notification.created': 'Saved',
   'ra.notification.updated': 'Saved',
   'ra.message.unsaved_changes': 'Your changes are not saved. Leave this page and lose them?',

@@ -66,6 +66,7 @@ function createAdminTheme(mode: 'light' | 'dark'): Theme {
       action: { hover: alpha(tokens.accent, 0.06), selected: tokens.accentTint },
       divider: tokens.border,
     },
+    motion: { reducedMotion: 'system' },
     shape: { borderRadius: 12 },
     sidebar: { width: 232, closedWidth: 64 },
     typography: {
@@ -93,7 +94,8 @@ function createAdminTheme(mode: 'light' | 'dark'): Theme {
         styleOverrides: {
           root: {
             '&:active': { opacity: 0.8 },
-            '&.Mui-focusVisible': { outline: `2px solid ${tokens.accent}`, outlineOffset: 1 },
+            '&.Mui-focusVisible': { outline: `2px solid ${tokens.accent}`, outlineOffset: -2 },
+            '&.MuiButton-root.Mui-focusVisible': { outlineOffset: 2 },
           },
         },
       },
