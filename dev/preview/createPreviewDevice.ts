@@ -21,7 +21,7 @@ declare const CLOCK_OFFSET_MS: number;
 const API_URL = `${window.location.origin}/api`;
 
 /** The simulated rider starts a few kilometers northwest of the loaded region's center. */
-const START_OFFSET_DEGREES = { lat: 0.02, lng: -0.03 };
+const START_OFFSET_DEGREES = { lat: 0.012, lng: -0.025 };
 
 export interface PermissionRequest {
   name: PermissionName;

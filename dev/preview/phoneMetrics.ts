@@ -2,10 +2,12 @@ import { Dimensions } from 'react-native';
 
 import type { PreviewSettings } from './settings';
 
-const phones = {
-  390: { width: 390, maxHeight: 844, topInset: 47, bottomInset: 34 },
-  320: { width: 320, maxHeight: 640, topInset: 24, bottomInset: 16 },
-};
+const maxHeightsByWidth = { 390: 844, 320: 640 };
+
+/** A phone at least this high has a notch, and so larger insets. */
+const MIN_NOTCHED_HEIGHT = 780;
+const NOTCHED_INSETS = { topInset: 47, bottomInset: 34 };
+const PLAIN_INSETS = { topInset: 24, bottomInset: 16 };
 
 /** In a short window the phone shrinks down to this height, to keep its tab bar in view. */
 const MIN_PHONE_HEIGHT = 600;
@@ -13,9 +15,11 @@ const WINDOW_MARGIN = 12;
 
 /** Makes React Native and the style sheet use the simulated phone's size instead of the page's. */
 export function applyPhoneMetrics(settings: PreviewSettings) {
-  const { width, maxHeight, topInset, bottomInset } = phones[settings.width];
+  const width = Number(settings.width);
+  const maxHeight = maxHeightsByWidth[settings.width];
   const availableHeight = window.innerHeight - 2 * WINDOW_MARGIN;
   const height = Math.min(maxHeight, Math.max(availableHeight, MIN_PHONE_HEIGHT));
+  const { topInset, bottomInset } = height >= MIN_NOTCHED_HEIGHT ? NOTCHED_INSETS : PLAIN_INSETS;
   const fontScale = Number(settings.textScale) / 100;
 
   const { style } = document.documentElement;

@@ -1,6 +1,7 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { spacing } from '../theme';
 import { Button } from './Button';
 import { FadeInView } from './FadeInView';
@@ -26,10 +27,12 @@ export function EmptyState({
   secondaryAction,
   style,
 }: EmptyStateProps) {
+  // Large text needs the illustration's room to keep the buttons in view.
+  const hasLargeText = useHasLargeText();
   useAnnouncement(title);
   return (
     <FadeInView style={[styles.container, style]}>
-      {illustration && <Illustration name={illustration} />}
+      {illustration && !hasLargeText && <Illustration name={illustration} />}
       <View style={styles.labels}>
         <Text role="heading" variant="sheetTitle" isCentered>
           {title}

@@ -26,6 +26,8 @@ import {
 import { ThemedMap, type ThemedMapProps } from './ThemedMap';
 
 const COLLAPSED_SHEET_HEIGHT = 112;
+/** With the margin that the camera adds, keeps a pin from lying under the back button. */
+const BACK_BUTTON_CLEARANCE = 28;
 const MIN_SNAP_DISTANCE = 24;
 
 export interface MapSheetHandle {
@@ -97,7 +99,7 @@ export function MapSheetLayout({
     [halfHeight, expandedHeight],
   );
 
-  const paddingTop = overlayTop + overlayHeight;
+  const paddingTop = overlayTop + (backButton ? BACK_BUTTON_CLEARANCE : overlayHeight);
   // The expanded sheet hides the map, which keeps the camera of the half position meanwhile.
   const paddingBottom = position === 'collapsed' ? COLLAPSED_SHEET_HEIGHT : halfHeight;
   const padding = useMemo(

@@ -5,6 +5,7 @@ export const air = {
   empty: 'No forecast yet',
   notPosted: "Tomorrow's forecast not yet posted",
   expected: "Tomorrow's forecast usually arrives in the afternoon.",
+  dueToday: "Tomorrow's forecast is due later today.",
   latest: 'Latest',
   actionDay: 'Action day',
   aqi: 'AQI {{aqi}}',

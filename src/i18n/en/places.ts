@@ -1,7 +1,7 @@
 export const places = {
   fieldLabel: 'Search for a place',
   placeholder: {
-    lots: 'Find lots near a place',
+    lots: 'Lots near where?',
     tripStart: 'Where from?',
     tripEnd: 'Where to?',
     home: 'Your home address',

@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
   card: { gap: 6 },
   text: { marginBottom: 6 },
   band: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  stackedBand: { alignItems: 'flex-start', gap: spacing.xs, marginBottom: spacing.sm },
+  stackedBand: { alignItems: 'flex-start', gap: spacing.xs, marginBottom: spacing.xl },
   name: { flexShrink: 1 },
 });

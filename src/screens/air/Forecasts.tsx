@@ -28,7 +28,7 @@ export function Forecasts({ outlook: { forecast, tomorrowStatus }, history }: Fo
         <ForecastCard forecast={forecast} />
         <GuidanceCard forecast={forecast} />
         {tomorrowStatus === 'expected' && (
-          <InfoStrip icon="clock-outline" iconColor="accent" text={t('air.expected')} />
+          <InfoStrip icon="clock-outline" iconColor="accent" text={t('air.dueToday')} />
         )}
       </View>
 

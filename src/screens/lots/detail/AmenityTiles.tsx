@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import type { Lot } from '../../../api/generated';
 import { Icon, type IconName, Text } from '../../../components';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { createThemedStyles, radius, sizes, spacing } from '../../../theme';
 
 const MIN_TILE_WIDTH = 88;
@@ -80,7 +81,8 @@ function describeBikeParking(lot: Lot, t: TFunction): Amenity {
 export function AmenityTiles({ lot }: { lot: Lot }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { fontScale, width } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const amenities = [describeSpaces(lot, t), describeLighting(lot, t), describeBikeParking(lot, t)];
 
   return (
@@ -94,16 +96,18 @@ export function AmenityTiles({ lot }: { lot: Lot }) {
           style={[
             styles.tile,
             width <= sizes.narrowScreen && styles.narrowTile,
-            { flexBasis: MIN_TILE_WIDTH * fontScale },
+            hasLargeText && styles.rowTile,
           ]}
         >
           <Icon name={icon} size={24} color={isPresent ? 'accent' : 'textMuted'} />
-          <Text variant="label" weight="bold" style={styles.title}>
-            {title}
-          </Text>
-          <Text variant="badge" weight="medium" color="textMuted">
-            {caption}
-          </Text>
+          <View style={styles.labels}>
+            <Text variant="label" weight="bold">
+              {title}
+            </Text>
+            <Text variant="badge" weight="medium" color="textMuted">
+              {caption}
+            </Text>
+          </View>
         </View>
       ))}
     </View>
@@ -114,10 +118,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.lg },
   tile: {
     flexGrow: 1,
+    flexBasis: MIN_TILE_WIDTH,
+    gap: 6,
     padding: spacing.md,
     borderRadius: radius.card,
     backgroundColor: colors.fill,
   },
   narrowTile: { paddingLeft: 10, paddingRight: 2 },
-  title: { marginTop: 6 },
+  rowTile: { flexBasis: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  labels: { flexShrink: 1 },
 }));

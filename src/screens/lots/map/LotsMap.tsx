@@ -2,6 +2,7 @@ import { type PropsWithChildren, useEffect, useMemo, useReducer, useState } from
 import { useTranslation } from 'react-i18next';
 
 import { type CameraTarget, IconButton, MapSheetLayout } from '../../../components';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useRequestLocation } from '../../../hooks/useRequestLocation';
 import { useToday } from '../../../hooks/useToday';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -17,7 +18,7 @@ import {
   createPlaceMarker,
 } from './markers';
 
-/** Shows the heading, the filters and the first row, or a whole empty state, on a small phone. */
+/** On a small phone, shows a whole empty state, or the first row in large text. */
 const MIN_HALF_SHEET_HEIGHT = 320;
 
 interface LotsMapProps extends PropsWithChildren {
@@ -30,6 +31,7 @@ export function LotsMap({ onOpenLot, children }: LotsMapProps) {
   const dispatch = useAppDispatch();
   const requestLocation = useRequestLocation();
   const today = useToday();
+  const hasLargeText = useHasLargeText();
   const origin = useAppSelector(selectOrigin);
   const ranking = useAppSelector(selectRanking);
   const visibleLots = useAppSelector(selectVisibleLots);
@@ -80,7 +82,7 @@ export function LotsMap({ onOpenLot, children }: LotsMapProps) {
         onMarkerPress: handleMarkerPress,
         onCameraIdle: ({ zoom }, bounds) => setViewport({ zoom, bounds }),
       }}
-      minHalfHeight={MIN_HALF_SHEET_HEIGHT}
+      minHalfHeight={hasLargeText || ranking.rankedLots.length === 0 ? MIN_HALF_SHEET_HEIGHT : 0}
       topOverlay={<LotSearchBar />}
       mapButton={
         <IconButton

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { VanpoolOpening } from '../../../api/generated';
 import { Card, InfoStrip, Tag, Text } from '../../../components';
-import { useHasLargeText } from '../../../hooks/useHasLargeText';
-import { createThemedStyles, radius, spacing } from '../../../theme';
+import { createThemedStyles, radius, sizes, spacing } from '../../../theme';
 import { ContactNote } from './ContactNote';
 
 /** One end of the route. Its half of the line grows with `name`, so long names stay connected. */
@@ -27,7 +26,8 @@ function Area({ name, isOrigin }: { name: string; isOrigin: boolean }) {
 export function OpeningCard({ opening }: { opening: VanpoolOpening }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const hasLargeText = useHasLargeText();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale <= sizes.narrowScreen;
   const { originArea: origin, destinationArea: destination, schedule } = opening;
   const seats = t('vanpools.seats', { count: opening.seatsOpen });
 
@@ -39,7 +39,7 @@ export function OpeningCard({ opening }: { opening: VanpoolOpening }) {
         accessibilityLabel={t('vanpools.spokenOpening', { origin, destination, seats, schedule })}
         style={styles.summary}
       >
-        <View style={hasLargeText ? styles.stackedHeader : styles.header}>
+        <View style={isNarrow ? styles.stackedHeader : styles.header}>
           <View style={styles.route}>
             <Area name={origin} isOrigin />
             <Area name={destination} isOrigin={false} />

@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { RouteOption } from '../../../api/generated';
 import { Card, Tag, Text } from '../../../components';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { findParkStep } from '../../../store/trip/parking';
-import { spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import { Duration } from './Duration';
 import { LegStrip } from './LegStrip';
 import { OptionCaption } from './OptionCaption';
@@ -33,7 +33,10 @@ function findBoardingLabel(option: RouteOption, t: TFunction): string | undefine
 export function OptionCard({ option, nowMs, isSelected, onPress }: OptionCardProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { width, fontScale } = useWindowDimensions();
   const countdown = findCountdown(option, nowMs);
+  const transfers = describeTransfers(option);
+  const hasRoomBesideLegs = width / fontScale > sizes.narrowScreen;
 
   return (
     <Card
@@ -50,14 +53,16 @@ export function OptionCard({ option, nowMs, isSelected, onPress }: OptionCardPro
       </View>
       <View style={styles.legs}>
         <LegStrip option={option} />
-        <Text variant="caption" color="textMuted">
-          {describeTransfers(option)}
-        </Text>
+        {hasRoomBesideLegs && (
+          <Text variant="caption" color="textMuted">
+            {transfers}
+          </Text>
+        )}
       </View>
       <OptionCaption
         option={option}
         countdown={countdown}
-        details={[findBoardingLabel(option, t)]}
+        details={[findBoardingLabel(option, t), hasRoomBesideLegs ? undefined : transfers]}
       />
       {option.hasAfternoonReturn === false && (
         <View style={styles.warning}>
@@ -79,7 +84,6 @@ const styles = StyleSheet.create({
   },
   legs: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: 6,

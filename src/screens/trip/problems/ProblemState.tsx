@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { startOfMinute } from 'date-fns';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { EmptyState } from '../../../components';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -13,6 +13,9 @@ import { accessChanged, viaRemoved } from '../../../store/trip/slice';
 import { planTrip } from '../../../store/trip/thunks';
 import { spacing } from '../../../theme';
 import { describeEmptyPlan, describeFailure, type Recovery } from './describeProblem';
+
+/** On a shorter screen, the illustration would push the buttons out of the sheet. */
+const MIN_ILLUSTRATED_SCREEN_HEIGHT = 720;
 
 interface ProblemStateProps {
   /** A failure, or a plan without options. */
@@ -26,6 +29,7 @@ export function ProblemState({ outcome, onChangeTime }: ProblemStateProps) {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const openLink = useOpenLink();
+  const hasRoomForIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_SCREEN_HEIGHT;
   const query = useAppSelector((state) => state.trip.query);
 
   const searchStart = () => navigation.navigate('PlaceSearch', { purpose: 'tripStart' });
@@ -54,7 +58,7 @@ export function ProblemState({ outcome, onChangeTime }: ProblemStateProps) {
     openSettings: () => openLink((links) => links.openSettings()),
   };
 
-  const { recoveries, ...content } =
+  const { recoveries, illustration, ...content } =
     outcome.status === 'failed'
       ? describeFailure(outcome.failure, query)
       : describeEmptyPlan(outcome, query, formatter);
@@ -66,6 +70,7 @@ export function ProblemState({ outcome, onChangeTime }: ProblemStateProps) {
   return (
     <EmptyState
       {...content}
+      illustration={hasRoomForIllustration ? illustration : undefined}
       action={action}
       secondaryAction={secondaryAction}
       style={styles.state}
