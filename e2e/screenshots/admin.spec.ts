@@ -35,14 +35,14 @@ async function capturePage(page: Page, name: string) {
   }
 }
 
-test('admin sign-in', async ({ page }) => {
+test('sign-in', async ({ page }) => {
   await page.goto('');
-  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible({ timeout: 120_000 });
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
   await capturePage(page, 'sign-in');
 });
 
 for (const [name, route] of Object.entries(PAGES)) {
-  test(`admin ${name}`, async ({ admin }) => {
+  test(name, async ({ admin }) => {
     await admin.goto(`#/${route}`, { waitUntil: 'networkidle' });
     await capturePage(admin, name);
   });

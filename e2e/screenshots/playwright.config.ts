@@ -7,9 +7,10 @@ export default defineConfig({
   testIgnore: [],
   globalSetup: '../support/globalSetup.ts',
   outputDir: '../../test-results/screenshots',
-  // No tour changes what another one shows.
   fullyParallel: true,
   timeout: 300_000,
+  // The README's strip comes first, so that its clock and trips are alike in every run.
+  projects: ['readme', 'app', 'admin'].map((name) => ({ name, testMatch: `${name}.spec.ts` })),
   use: {
     ...testConfig.use,
     actionTimeout: 20_000,

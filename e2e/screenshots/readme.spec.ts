@@ -1,5 +1,7 @@
 import { fileURLToPath } from 'node:url';
 
+import sharp from 'sharp';
+
 import { WORK } from '../../server/dev/sample-region/landmarks.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { applyColorScheme, capturePhone } from './capture.ts';
@@ -14,6 +16,9 @@ import {
 } from './steps.ts';
 
 const STRIP_PATH = fileURLToPath(new URL('../../docs/images/screens.png', import.meta.url));
+const STRIP_WIDTH = 1800;
+/** Among several lots, so that the first map is full. */
+const RIDER_LOCATION = '39.025,-78.07';
 
 const FRAMES = [
   { steps: [], expectedText: /\d+ nearby/ },
@@ -33,11 +38,11 @@ const FRAMES = [
 ];
 
 const STRIP_STYLE = `
-  body { width: 1800px; display: flex; gap: 20px; box-sizing: border-box; margin: 0; padding: 24px; background: #dde3ec }
-  img { flex: 1; min-width: 0; border-radius: 36px }`;
+  body { width: ${STRIP_WIDTH}px; display: flex; gap: 20px; box-sizing: border-box; margin: 0; padding: 24px; background: #dde3ec }
+  img { flex: 1; min-width: 0; border-radius: 37px }`;
 
-test('readme strip', async ({ openPhone, page }) => {
-  const phone = await openPhone();
+test('strip', async ({ openPhone, page }) => {
+  const phone = await openPhone({ location: RIDER_LOCATION });
   const images: string[] = [];
   for (const { steps, expectedText, isDark } of FRAMES) {
     await runSteps(phone, steps);
@@ -48,5 +53,6 @@ test('readme strip', async ({ openPhone, page }) => {
   }
 
   await page.setContent(`<!doctype html><style>${STRIP_STYLE}</style>${images.join('')}`);
-  await page.locator('body').screenshot({ path: STRIP_PATH, scale: 'css' });
+  const strip = await page.locator('body').screenshot();
+  await sharp(strip).resize(STRIP_WIDTH).png({ palette: true, dither: 0.5 }).toFile(STRIP_PATH);
 });

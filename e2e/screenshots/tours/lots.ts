@@ -28,6 +28,7 @@ export const lotTours: Tour[] = [
     scenes: [
       { name: 'list', expectedText: /\d+ nearby/ },
       { name: 'detail', steps: [openLot('Ashgrove')], expectedText: /^\d+ min$/ },
+      { name: 'departures', steps: [press('More departures')], expectedText: /^\d+ min$/ },
       { name: 'long-name', steps: [goBack, openLot('Brookhaven')], expectedText: /^\d+ min$/ },
       { name: 'not-listed', steps: [goBack, openLot('Glenmoor')], expectedText: 'Not listed' },
       { name: 'carpool', steps: [goBack, openLot('Cedar Hollow')], expectedText: 'No bus or' },

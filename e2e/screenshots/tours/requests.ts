@@ -51,6 +51,19 @@ export const requestTours: Tour[] = [
     ]),
   },
   {
+    name: 'refresh',
+    settings: { api: 'fixture' },
+    scenes: [
+      { name: 'idle', steps: [press('Expand panel')], expectedText: 'Collapse panel' },
+      {
+        name: 'pending',
+        steps: [setScenario('Fixture behavior', 'Never responds'), press('Refresh lots')],
+        expectedText: 'Refresh lots',
+      },
+      { name: 'failed', expectedText: "Couldn't refresh. Last updated" },
+    ],
+  },
+  {
     name: 'slow-planner',
     settings: { api: 'fixture' },
     scenes: [

@@ -49,6 +49,11 @@ export const tripTours: Tour[] = [
         expectedText: 'Last trip back leaves',
       },
       { name: 'return-steps', steps: [press(OPTION_NAME)], expectedText: 'Get your car at' },
+      {
+        name: 'parked',
+        steps: [press('Back to options'), press('Cancel the trip back')],
+        expectedText: 'Your car',
+      },
     ],
   },
   {
