@@ -65,7 +65,7 @@ module.exports = [
   },
   {
     files: ['dev/testing/*.js'],
-    languageOptions: { globals: { jest: 'readonly' } },
+    languageOptions: { globals: { jest: 'readonly', performance: 'readonly' } },
   },
   {
     files: ['src/**', 'dev/**'],

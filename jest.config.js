@@ -30,7 +30,7 @@ const INJECTED_GLOBALS = [
   'Object',
   'Set',
   'String',
-  'Symbol',
+
   'WeakMap',
   'process',
 ];
@@ -43,11 +43,14 @@ function createProject(platform) {
     roots: ['<rootDir>/src', '<rootDir>/dev'],
     resolver: '<rootDir>/dev/testing/resolver.js',
     setupFiles: ['<rootDir>/dev/testing/setup.js'],
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: {
+      // The profile that Metro uses for Hermes. It keeps classes, which run faster untransformed.
+      '\\.(m?js|tsx?)$': ['babel-jest', { caller: { unstable_transformProfile: 'hermes-stable' } }],
+    },
     transformIgnorePatterns: [
       `node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
-      // Already compiled, and the slowest file to transform.
-      'ReactFabric-dev',
+      // Plain scripts, and the slowest files to transform.
+      'ReactFabric-dev|add-all-tz|locale-data',
     ],
     sandboxInjectedGlobals: INJECTED_GLOBALS,
   };

@@ -9,6 +9,9 @@ jest.mock(
 // React captures a stack trace for every element, and Jest raises the depth to 100 frames.
 Error.stackTraceLimit = 6;
 
+// The preset's mock records each call, and React makes several for every component.
+performance.now = Date.now;
+
 // The preset's default window has 200% text.
 const phoneSize = { width: 390, height: 844, scale: 3, fontScale: 1 };
 require('react-native').Dimensions.set({ window: phoneSize, screen: phoneSize });
