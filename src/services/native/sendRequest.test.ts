@@ -1,6 +1,6 @@
 import { sendRequest } from './sendRequest';
 
-// These tests run React Native's own XMLHttpRequest over a mock of its native module.
+// These tests run React Native's own networking classes over a mock of their native module.
 const mockListeners: Record<string, (event: unknown[]) => void> = {};
 const mockSendRequest = jest.fn();
 
@@ -37,6 +37,8 @@ function emitResponse(status: number, headers: Record<string, string>, body: str
 }
 
 beforeAll(() => {
+  const { Headers, Request, Response } = jest.requireActual('whatwg-fetch');
+  Object.assign(globalThis, { Headers, Request, Response });
   globalThis.XMLHttpRequest = jest.requireActual(
     'react-native/Libraries/Network/XMLHttpRequest',
   ).default;
