@@ -60,6 +60,7 @@ export async function runSteps(phone: Locator, steps: Step[]): Promise<void> {
   }
 }
 
+export const relaunchApp: Step = (phone) => phone.page().reload();
 export const goBack = press('Back');
 export const goOffline = setScenario('Network', 'Airplane mode');
 export const goOnline = setScenario('Network', 'Online');

@@ -30,6 +30,11 @@ export const contentTours: Tour[] = [
   createForecastTour('action-day', { aqi: 112, category: 'USG', actionDay: true }, 'Action day'),
   createForecastTour('no-number', { aqi: null, category: 'VeryUnhealthy' }, 'No AQI number'),
   {
+    name: 'air-morning',
+    settings: { now: '2027-01-14T07:00:00-05:00' },
+    scenes: [{ name: 'today', steps: [openTab('Air')], expectedText: 'due later today' }],
+  },
+  {
     name: 'air-evening',
     settings: { now: '2027-01-14T19:00:00-05:00' },
     scenes: [{ name: 'not-posted', steps: [openTab('Air')], expectedText: 'not yet posted' }],

@@ -8,6 +8,7 @@ import {
   openTab,
   OPTION_NAME,
   press,
+  relaunchApp,
   setScenario,
 } from '../steps.ts';
 import type { Step, Tour } from '../tour.ts';
@@ -51,7 +52,7 @@ export const tripTours: Tour[] = [
       { name: 'return-steps', steps: [press(OPTION_NAME)], expectedText: 'Get your car at' },
       {
         name: 'parked',
-        steps: [press('Back to options'), press('Cancel the trip back')],
+        steps: [relaunchApp, openTab('Trip')],
         expectedText: 'Your car',
       },
     ],

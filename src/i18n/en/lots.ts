@@ -14,6 +14,7 @@ export const lots = {
   count_other: '{{count, number}} lots',
   locating: 'Finding you…',
   lastUpdated: 'Last updated {{time}}',
+  refreshFailed: "We can't update this list right now.",
   refreshLots: 'Refresh lots',
   filters: {
     lit: 'Lit',

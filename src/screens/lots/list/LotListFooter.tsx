@@ -11,14 +11,16 @@ import { spacing } from '../../../theme';
 export function LotListFooter({ lots }: { lots: CachedResource<Lot[]> }) {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatter();
-  if (lots.failure || lots.fetchedAt === undefined) {
+  if (lots.fetchedAt === undefined) {
     return null;
   }
 
   return (
     <View style={styles.footer}>
-      <Text variant="caption" color="textMuted" isCentered>
-        {t('lots.lastUpdated', { time: formatDayAndTime(lots.fetchedAt) })}
+      <Text variant="caption" color={lots.failure ? 'warning' : 'textMuted'} isCentered>
+        {lots.failure
+          ? t('lots.refreshFailed')
+          : t('lots.lastUpdated', { time: formatDayAndTime(lots.fetchedAt) })}
       </Text>
       <Button
         isCompact

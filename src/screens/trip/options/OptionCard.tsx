@@ -10,8 +10,12 @@ import { sizes, spacing } from '../../../theme';
 import { Duration } from './Duration';
 import { LegStrip } from './LegStrip';
 import { OptionCaption } from './OptionCaption';
-import { describeOption, describeTransfers, formatTimeRange } from './optionText';
+import { describeOption, describeTransfers, formatTimeRange, listSummarySteps } from './optionText';
 import { findCountdown, getDurationMinutes } from './optionTiming';
+
+/** A longer strip fills its line, so the transfer count moves to the caption. */
+const MAX_SHORT_STRIP_LEG_COUNT = 4;
+const NO_BREAK_SPACE = '\u00A0';
 
 interface OptionCardProps {
   option: RouteOption;
@@ -35,8 +39,10 @@ export function OptionCard({ option, nowMs, isSelected, onPress }: OptionCardPro
   const formatter = useFormatter();
   const { width, fontScale } = useWindowDimensions();
   const countdown = findCountdown(option, nowMs);
-  const transfers = describeTransfers(option);
-  const hasRoomBesideLegs = width / fontScale > sizes.narrowScreen;
+  const transfers = describeTransfers(option).replaceAll(' ', NO_BREAK_SPACE);
+  const hasRoomBesideLegs =
+    width / fontScale > sizes.narrowScreen &&
+    listSummarySteps(option).length <= MAX_SHORT_STRIP_LEG_COUNT;
 
   return (
     <Card
@@ -54,7 +60,7 @@ export function OptionCard({ option, nowMs, isSelected, onPress }: OptionCardPro
       <View style={styles.legs}>
         <LegStrip option={option} />
         {hasRoomBesideLegs && (
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" style={styles.transfers}>
             {transfers}
           </Text>
         )}
@@ -88,5 +94,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 6,
   },
+  transfers: { flexShrink: 0 },
   warning: { alignItems: 'flex-start' },
 });
