@@ -63,6 +63,17 @@ test.each([
   expect(state.settings.themePreference).toBe('dark');
 });
 
+test('a launch that cannot read the storage leaves it intact for the next launch', async () => {
+  const { services } = createTestDevice();
+  (await launchStore(services)).dispatch(themePreferenceChanged('dark'));
+  const getItem = () => Promise.reject(new Error('The database is locked'));
+  await launchStore({ ...services, storage: { ...services.storage, getItem } });
+
+  const store = await launchStore(services);
+
+  expect(store.getState().settings.themePreference).toBe('dark');
+});
+
 test('keeps the valid fields of a slice with an invalid one', async () => {
   const { services } = createTestDevice();
   const work = { label: 'Office', lat: 39, lng: -78 };

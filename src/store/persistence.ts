@@ -33,6 +33,23 @@ function restoreFields<State>(
   return { ...Object.fromEntries(validEntries), _persist: stored._persist };
 }
 
+/**
+ * After a failed read the slice starts from its initial state, which must not replace the stored
+ * entry: the next launch can still read that.
+ */
+function blockWritesAfterFailedRead(storage: KeyValueStorage): KeyValueStorage {
+  let hasReadFailed = false;
+  return {
+    getItem: (key) =>
+      storage.getItem(key).catch((error: unknown) => {
+        hasReadFailed = true;
+        throw error;
+      }),
+    setItem: async (key, value) => (hasReadFailed ? undefined : storage.setItem(key, value)),
+    removeItem: (key) => storage.removeItem(key),
+  };
+}
+
 /** Returns a reducer whose allow-listed fields are saved to `storage` and restored on launch. */
 export function persistSlice<State>(
   reducer: Reducer<State>,
@@ -43,7 +60,7 @@ export function persistSlice<State>(
     {
       key: options.key,
       version: options.version,
-      storage,
+      storage: blockWritesAfterFailedRead(storage),
       whitelist: Object.keys(options.fields),
       // After a timeout, redux-persist would overwrite the stored state with the initial state.
       timeout: 0,
