@@ -12,9 +12,12 @@ function toPublicForecast(forecast: AirForecast) {
 export function createAirRoutes(dependencies: AppDependencies) {
   const cache = createResponseCache(dependencies, ['airChanged']);
 
-  return createRouter().openapi(listAirForecastsRoute, (context) => {
+  const router = createRouter();
+  router.get(listAirForecastsRoute.path, cache.respondIfCached);
+
+  return router.openapi(listAirForecastsRoute, (context) => {
     const { limit } = context.req.valid('query');
-    return cache.respond(context, String(limit), async () => {
+    return cache.respond(context, async () => {
       const forecasts = await listForecasts(dependencies.database, limit);
       return { value: forecasts.map(toPublicForecast) };
     });

@@ -16,7 +16,7 @@ function createCachedApp({ isConnected = true, validForMs = Infinity } = {}) {
   };
   const cache = createResponseCache({ clock, events }, []);
   const load = vi.fn(async () => ({ value: ['lot'], validUntilMs: clock.now() + validForMs }));
-  const app = new Hono().get('/', (context) => cache.respond(context, 'key', load));
+  const app = new Hono().get('/', (context) => cache.respond(context, load));
   return { get: (headers = {}) => app.request('/', { headers }), cache, clock, load };
 }
 
@@ -34,6 +34,17 @@ test('concurrent requests share one load when the entry has expired', async () =
   clock.advance(1000);
 
   await Promise.all([get(), get(), get()]);
+
+  expect(load).toHaveBeenCalledTimes(2);
+});
+
+test('a load that started before a write is not kept', async () => {
+  const { get, cache, load } = createCachedApp();
+  const interruptedRequest = get();
+  cache.clear();
+  await interruptedRequest;
+
+  await get();
 
   expect(load).toHaveBeenCalledTimes(2);
 });

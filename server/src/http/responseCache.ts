@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 
-import type { Context, TypedResponse } from 'hono';
+import type { Context, MiddlewareHandler, TypedResponse } from 'hono';
 import type { JSONParsed } from 'hono/utils/types';
 import { LRUCache } from 'lru-cache';
 
@@ -46,16 +46,25 @@ function createResponse(context: Context, entry: CacheEntry): Response {
   return new Response(entry.body, { headers });
 }
 
-/** Keeps JSON responses serialized and compressed until one of `eventNames` is published. */
+/** Keeps JSON responses by URL, serialized and compressed, until one of `eventNames` is published. */
 export function createResponseCache(
   { clock, events }: Pick<AppDependencies, 'clock' | 'events'>,
   eventNames: EventName[],
 ) {
-  // Holding promises lets concurrent requests share one load, and lets `clear` drop a load that
-  // started before the write.
-  const entries = new LRUCache<string, Promise<CacheEntry>>({ max: MAX_ENTRY_COUNT });
-  const clear = () => entries.clear();
+  const entries = new LRUCache<string, CacheEntry>({ max: MAX_ENTRY_COUNT });
+  const pendingLoads = new Map<string, Promise<CacheEntry>>();
   eventNames.forEach((name) => events.subscribe(name, clear));
+
+  function clear(): void {
+    entries.clear();
+    pendingLoads.clear();
+  }
+
+  function findEntry(url: string): CacheEntry | undefined {
+    // Without the event connection, a write by another process would go unnoticed.
+    const entry = events.isConnected() ? entries.get(url) : undefined;
+    return entry && clock.now() < entry.validUntilMs ? entry : undefined;
+  }
 
   async function loadEntry(load: () => Promise<CacheableValue<unknown>>): Promise<CacheEntry> {
     const maxValidUntilMs = clock.now() + MAX_AGE_MS;
@@ -69,33 +78,34 @@ export function createResponseCache(
     };
   }
 
-  async function getEntry(key: string, load: () => Promise<CacheableValue<unknown>>) {
-    // Without the event connection, a write by another process would go unnoticed.
-    const cachedLoad = events.isConnected() ? entries.get(key) : undefined;
-    if (cachedLoad) {
-      const entry = await cachedLoad;
-      if (clock.now() < entry.validUntilMs) {
-        return entry;
-      }
-      // Another request may have started the reload during the `await`.
-      const newerLoad = entries.get(key);
-      if (newerLoad && newerLoad !== cachedLoad) {
-        return newerLoad;
-      }
+  /** Concurrent requests share one load. A load that `clear` interrupts is not kept. */
+  async function loadShared(url: string, load: () => Promise<CacheableValue<unknown>>) {
+    const pendingLoad = pendingLoads.get(url) ?? loadEntry(load);
+    pendingLoads.set(url, pendingLoad);
+    const isCurrent = () => pendingLoads.get(url) === pendingLoad;
+    try {
+      const entry = await pendingLoad;
+      if (isCurrent()) entries.set(url, entry);
+      return entry;
+    } finally {
+      if (isCurrent()) pendingLoads.delete(url);
     }
-    const pendingEntry = loadEntry(load);
-    entries.set(key, pendingEntry);
-    pendingEntry.catch(() => entries.delete(key));
-    return pendingEntry;
   }
 
   async function respond<Value>(
     context: Context,
-    key: string,
     load: () => Promise<CacheableValue<Value>>,
   ): Promise<JsonResponse<Value>> {
-    return createResponse(context, await getEntry(key, load)) as JsonResponse<Value>;
+    const { url } = context.req;
+    const entry = findEntry(url) ?? (await loadShared(url, load));
+    return createResponse(context, entry) as JsonResponse<Value>;
   }
 
-  return { respond, clear };
+  /** Middleware that skips a route's parameter validation, which a cached URL has already passed. */
+  const respondIfCached: MiddlewareHandler = async (context, next) => {
+    const entry = findEntry(context.req.url);
+    return entry ? createResponse(context, entry) : next();
+  };
+
+  return { respond, respondIfCached, clear };
 }

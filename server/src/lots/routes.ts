@@ -23,7 +23,7 @@ export function createLotRoutes(dependencies: AppDependencies) {
   const getToday = () => getProgramDate(dependencies);
 
   router.openapi(listLotsRoute, (context) =>
-    cache.respond(context, 'lots', async () => {
+    cache.respond(context, async () => {
       const [rows, routesByLotId] = await Promise.all([
         selectLotsWithClosure(database, getToday(), isActive).orderBy(asc(lots.name), asc(lots.id)),
         region.listLotRoutes(clock.now()),

@@ -9,10 +9,13 @@ export function createNewsRoutes(dependencies: AppDependencies) {
   const { clock, database } = dependencies;
   const cache = createResponseCache(dependencies, ['newsChanged']);
 
-  return createRouter()
+  const router = createRouter();
+  router.get(listNewsPostsRoute.path, cache.respondIfCached);
+
+  return router
     .openapi(listNewsPostsRoute, (context) => {
       const query = context.req.valid('query');
-      return cache.respond(context, `page ${query.page} of size ${query.size}`, async () => {
+      return cache.respond(context, async () => {
         const nowMs = clock.now();
         return {
           value: await listPublishedPosts(database, query, nowMs),
@@ -22,7 +25,7 @@ export function createNewsRoutes(dependencies: AppDependencies) {
     })
     .openapi(getNewsPostRoute, (context) => {
       const { id } = context.req.valid('param');
-      return cache.respond(context, `post ${id}`, async () => {
+      return cache.respond(context, async () => {
         const post = await findPublishedPost(database, id, clock.now());
         if (!post) throw createNotFoundError('news post', id);
         return { value: post };

@@ -37,7 +37,5 @@ export function createProgramRoutes(dependencies: AppDependencies) {
     };
   }
 
-  return createRouter().openapi(getProgramRoute, (context) =>
-    cache.respond(context, 'program', loadProgram),
-  );
+  return createRouter().openapi(getProgramRoute, (context) => cache.respond(context, loadProgram));
 }

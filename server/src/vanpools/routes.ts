@@ -9,7 +9,7 @@ export function createVanpoolRoutes(dependencies: AppDependencies) {
   const cache = createResponseCache(dependencies, ['vanpoolsChanged']);
 
   return createRouter().openapi(listVanpoolOpeningsRoute, (context) =>
-    cache.respond(context, 'openings', async () => {
+    cache.respond(context, async () => {
       const openings = await listOpenOpenings(database, clock.now());
       return {
         value: openings.map(({ isFilled, version, ...fields }) => fields),
