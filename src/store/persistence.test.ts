@@ -67,9 +67,9 @@ test('a launch that cannot read the storage leaves it intact for the next launch
   const { services } = createTestDevice();
   (await launchStore(services)).dispatch(themePreferenceChanged('dark'));
   const getItem = () => Promise.reject(new Error('The database is locked'));
-  await launchStore({ ...services, storage: { ...services.storage, getItem } });
+  await relaunchStore({ ...services, storage: { ...services.storage, getItem } });
 
-  const store = await launchStore(services);
+  const store = await relaunchStore(services);
 
   expect(store.getState().settings.themePreference).toBe('dark');
 });
