@@ -37,11 +37,13 @@ function prepareLowerBounds(state: SearchState, request: RangeRequest): void {
 
   if (request.firstStartTime === request.lastStartTime) {
     // A single iteration does not repay the cost of computing the bounds.
-    state.remainingSeconds.fill(0);
+    for (const round of state.rounds) {
+      round.remainingOnBoardSeconds.fill(0);
+      round.remainingAlightedSeconds.fill(0);
+    }
     state.boundedLinks.clear();
   } else {
-    state.remainingSeconds.set(state.egressSeconds);
-    computeLowerBounds(state.timetable, state.remainingSeconds);
+    computeLowerBounds(state);
     state.boundedLinks = new Set(request.egress);
   }
 }
@@ -50,7 +52,7 @@ function reachAccessNodes(state: SearchState, access: NodeLink[], startTime: num
   const [round] = state.rounds;
   for (const { node, durationSeconds } of access) {
     const time = startTime + durationSeconds;
-    if (!isTooLate(state, round, node, time)) {
+    if (!isTooLate(round, node, time)) {
       round.readyTimes[node] = time;
       state.readyNodes.add(node);
     }
@@ -64,12 +66,12 @@ function relaxTransfers(state: SearchState, round: Round, nextRound: Round): voi
   for (let rank = 0; rank < arrivedNodes.size; rank++) {
     const fromNode = arrivedNodes.values[rank];
     const arrivalTime = round.arrivalTimes[fromNode];
-    if (isTooLate(state, nextRound, fromNode, arrivalTime)) continue;
+    if (arrivalTime + round.remainingAlightedSeconds[fromNode] >= nextRound.endTimeLimit) continue;
 
     for (let index = offsets[fromNode], end = offsets[fromNode + 1]; index < end; index++) {
       const node = nodes[index];
       const time = arrivalTime + durations[index];
-      if (time < readyTimes[node] && !isTooLate(state, nextRound, node, time)) {
+      if (time < readyTimes[node] && !isTooLate(nextRound, node, time)) {
         readyTimes[node] = time;
         readySources[node] = fromNode;
         readyNodes.add(node);

@@ -52,7 +52,7 @@ function rideRun(
   for (let position = boardPosition + 1; position <= lastPosition; position++) {
     const node = line.nodes[position];
     const time = getArrivalTime(timetable, line, run, position);
-    if (isTooLate(state, round, node, time)) return;
+    if (isTooLate(round, node, time)) return;
     if (time >= arrivalTimes[node] || !canAlight(line, position)) continue;
 
     arrivalTimes[node] = time;
@@ -76,8 +76,7 @@ function rideContinuations(state: SearchState, round: Round, run: number, boardP
   for (const nextRun of nextRuns) {
     const line = getLine(timetable, nextRun);
     if (seatedRideCounts[nextRun] <= round.rideCount) continue;
-    if (isTooLate(state, round, line.nodes[1], getArrivalTime(timetable, line, nextRun, 1)))
-      continue;
+    if (isTooLate(round, line.nodes[1], getArrivalTime(timetable, line, nextRun, 1))) continue;
 
     seatedRideCounts[nextRun] = round.rideCount;
     state.seatedSourceRuns[nextRun] = run;
@@ -117,7 +116,7 @@ function scanLine(state: SearchState, round: Round, lineIndex: number): void {
   // A later run of the line may continue onto a line that the earliest run does not.
   for (let laterRun = run; laterRun < line.endRun; laterRun++) {
     const endTime = getArrivalTime(timetable, line, laterRun, lastPosition);
-    if (isTooLate(state, round, line.nodes[lastPosition], endTime)) break;
+    if (isTooLate(round, line.nodes[lastPosition], endTime)) break;
     rideContinuations(state, round, laterRun, boardPosition);
   }
 }

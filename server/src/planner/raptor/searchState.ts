@@ -23,6 +23,10 @@ export interface Round {
   runs: Int32Array;
   boardPositions: Int32Array;
   alightPositions: Int32Array;
+  /** A lower bound of the time to the destination, from the ride or from the wait to board it. */
+  remainingOnBoardSeconds: Int32Array;
+  /** A lower bound of the time to the destination after the rider alights from the ride. */
+  remainingAlightedSeconds: Int32Array;
   /** Only an arrival at the destination before this time is an improvement. */
   endTimeLimit: number;
   /** The last node of the journey that the current iteration found, or `NONE`. */
@@ -35,9 +39,7 @@ export interface SearchState {
   rounds: Round[];
   /** Indexed by node; `UNREACHED` if the node does not lead to the destination. */
   egressSeconds: Int32Array;
-  /** Indexed by node: a lower bound of the time from there to the destination. */
-  remainingSeconds: Int32Array;
-  /** The egress links from which `remainingSeconds` was computed. */
+  /** The egress links from which the rounds' lower bounds were computed. */
   boundedLinks: Set<object>;
   readyNodes: IndexSet;
   arrivedNodes: IndexSet;
@@ -65,11 +67,12 @@ export function createSearchState(timetable: Timetable): SearchState {
       runs: new Int32Array(nodeCount),
       boardPositions: new Int32Array(nodeCount),
       alightPositions: new Int32Array(nodeCount),
+      remainingOnBoardSeconds: new Int32Array(nodeCount),
+      remainingAlightedSeconds: new Int32Array(nodeCount),
       endTimeLimit: UNREACHED,
       endNode: NONE,
     })),
     egressSeconds: new Int32Array(nodeCount),
-    remainingSeconds: new Int32Array(nodeCount),
     boundedLinks: new Set(),
     readyNodes: new IndexSet(nodeCount),
     arrivedNodes: new IndexSet(nodeCount),
@@ -94,7 +97,7 @@ export function resetSearchState(state: SearchState, maxEndTime: number): void {
   state.seatedRideCounts.fill(MAX_RIDE_COUNT + 1);
 }
 
-/** True if a rider who is at `node` at `time` cannot improve on the round's best journey. */
-export function isTooLate(state: SearchState, round: Round, node: number, time: number): boolean {
-  return time + state.remainingSeconds[node] >= round.endTimeLimit;
+/** True if a rider on the round's ride at `node` at `time` cannot improve on its best journey. */
+export function isTooLate(round: Round, node: number, time: number): boolean {
+  return time + round.remainingOnBoardSeconds[node] >= round.endTimeLimit;
 }

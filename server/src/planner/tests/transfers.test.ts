@@ -130,6 +130,21 @@ describe('in-seat transfers', () => {
     expect(steps[1].instruction).toMatch(/^Stay on board/);
   });
 
+  test('continue through a long chain of trips', async () => {
+    const planner = await createTestPlanner({
+      trips: [
+        ...blockTrips,
+        'green block_id=7: C 08:20, D 08:30',
+        'gold block_id=7: D 08:30, E 08:40',
+        'pink block_id=7: E 08:40, F 08:50',
+      ],
+    });
+
+    const { options } = planner.getPlan('A', 'F', '08:00');
+
+    expect(options).toMatchObject([{ transfers: 0, durationMin: 50 }]);
+  });
+
   test('do not span a layover of more than 15 min', async () => {
     const planner = await createTestPlanner({
       trips: [blockTrips[0], 'blue block_id=7: B 08:26, C 08:36'],
